@@ -1,0 +1,11 @@
+// Rules shared by the app, the backend and the admin command line.
+export * from './src/actionSchemas.js'
+export * from './src/AppError.js'
+export * from './src/enums.js'
+export * from './src/eventPhase.js'
+export * from './src/fieldSchemas.js'
+export * from './src/limits.js'
+export * from './src/permissions.js'
+export * from './src/statusTransitions.js'
+export * from './src/storageKeys.js'
+export * from './src/versions.js'

@@ -1,0 +1,23 @@
+// Size and count limits. Text lengths are in UTF-16 code units.
+export const LIMITS = {
+  titleLength: 120,
+  descriptionLength: 5000,
+  checklistTextLength: 200,
+  commentLength: 2000,
+  completionNoteLength: 1000,
+  blockedReasonLength: 200,
+  tagLength: 40,
+  fileNameLength: 255,
+  tagsPerItem: 20,
+  assigneesPerItem: 50,
+  checklistEntriesPerItem: 200,
+  mentionsPerComment: 50,
+  itemsPerEvent: 10_000,
+  membersPerEvent: 1000,
+  storageKeysPerRequest: 100,
+  fileSizeBytes: 25_000_000,
+  thumbnailSizeBytes: 500_000,
+  photoEdgePixels: 2048,
+  thumbnailEdgePixels: 256,
+  minimumPasswordLength: 8,
+}

@@ -1,0 +1,8 @@
+// Tests that run against the Firebase emulators.
+export default {
+  roots: ['<rootDir>/tests/integration'],
+  testMatch: ['**/*.test.js'],
+  testTimeout: 90_000,
+  maxWorkers: 2,
+  transform: {},
+}
