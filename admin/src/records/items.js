@@ -1,0 +1,72 @@
+// Writes items. Every write sets `updatedAt` and `updatedBy`, increments `version` and adds an Activity entry.
+import { FieldValue } from 'firebase-admin/firestore'
+import { addActivity, ORGANIZER } from './activity.js'
+import { createDocument, getReference, toDocumentData } from './documents.js'
+
+const NEW_ITEM_FIELDS = {
+  description: null,
+  status: 'todo',
+  blockedReason: null,
+  locationId: null,
+  startsAt: null,
+  endsAt: null,
+  assigneeIds: [],
+  tags: [],
+  needsAttention: false,
+  source: 'web',
+  createdBy: ORGANIZER.id,
+  updatedBy: ORGANIZER.id,
+  updatedAt: FieldValue.serverTimestamp(),
+  version: 1,
+  lastWriter: null,
+  hasBeenCompleted: false,
+  completedAt: null,
+  completedBy: null,
+  completionNote: null,
+  completionPhotoFileId: null,
+  completionThumbnailKey: null,
+}
+
+export function countChecklist(entries) {
+  return { checklistDoneCount: entries.filter((entry) => entry.done).length, checklistTotalCount: entries.length }
+}
+
+/** `fields` has `text` and `sortOrder`, and optionally `id`. */
+export function createChecklistEntry(batch, item, fields) {
+  return createDocument(batch, `items/${item.id}/checklist`, {
+    itemId: item.id,
+    done: false,
+    doneBy: null,
+    doneByName: null,
+    ...fields,
+  })
+}
+
+/**
+ * Creates an item with its `checklist` entries and returns it. `fields` has at least `eventId`, `itemNumber` and
+ * `title`. `activityFields` overrides the `actor` or `createdAt` of the Activity entry.
+ */
+export function createItem(batch, { checklist = [], ...fields }, activityFields = {}) {
+  const item = createDocument(batch, 'items', { ...NEW_ITEM_FIELDS, ...countChecklist(checklist), ...fields })
+  addActivity(batch, item, { type: 'created', data: { title: item.title }, version: 1, ...activityFields })
+  const entries = checklist.map((entry, sortOrder) => createChecklistEntry(batch, item, { ...entry, sortOrder }))
+  return { ...item, checklist: entries }
+}
+
+/** Writes `fields` to `item`, which must have been read in `transaction` so that its `version` is current. */
+export function updateItem(transaction, item, fields, changedFieldNames = Object.keys(fields)) {
+  const version = item.version + 1
+  transaction.update(getReference('items', item.id), {
+    ...toDocumentData(fields),
+    version,
+    updatedAt: FieldValue.serverTimestamp(),
+    updatedBy: ORGANIZER.id,
+  })
+  addActivity(transaction, item, { type: 'updated', data: { fields: changedFieldNames }, version })
+}
+
+/** Deletes `item`. The backend's item trigger writes its tombstone and removes its stored files. */
+export function deleteItem(batch, item) {
+  batch.delete(getReference('items', item.id))
+  addActivity(batch, item, { type: 'deleted', data: { title: item.title } })
+}
