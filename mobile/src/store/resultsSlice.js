@@ -1,0 +1,21 @@
+// The latest server result of each query, as `results[name][id] = { records, hasMore }`.
+import { createSlice, freeze } from '@reduxjs/toolkit'
+
+// `name` is a key of RESULT_DEFINITIONS. `id` is the id of the user, event or item that the result belongs to.
+const resultsSlice = createSlice({
+  name: 'results',
+  initialState: {},
+  reducers: {
+    resultReceived(state, { payload: { name, id, records, hasMore = false } }) {
+      state[name] ??= {}
+      // Immer does not traverse a frozen value.
+      state[name][id] = freeze({ records, hasMore })
+    },
+    resultRemoved(state, { payload: { name, id } }) {
+      delete state[name]?.[id]
+    },
+  },
+})
+
+export const { resultReceived, resultRemoved } = resultsSlice.actions
+export const resultsReducer = resultsSlice.reducer

@@ -1,0 +1,83 @@
+// Reads an event's items, locations, members and progress, as the server last reported them.
+import { createSelector } from '@reduxjs/toolkit'
+import { canReadAllItems } from '@rigday/domain'
+import { selectCurrentMember, selectUserId } from './accountSelectors.js'
+import {
+  selectConnection,
+  selectLoadState,
+  selectPendingLoadState,
+  selectReadStatus,
+  selectRecords,
+  selectResult,
+} from './resultSelectors.js'
+
+const NO_ITEMS = Object.freeze([])
+const NO_SETTINGS = Object.freeze({})
+
+/** Returns the name of the read that supplies the event's items: 'assignedItems' for a vendor, otherwise 'board'. */
+export function selectItemSource(state, eventId) {
+  const member = selectCurrentMember(state, eventId)
+  return member && !canReadAllItems(member) ? 'assignedItems' : 'board'
+}
+
+function selectLoadedItems(state, eventId) {
+  if (!selectCurrentMember(state, eventId)) return undefined
+  return selectItemSource(state, eventId) === 'board'
+    ? state.boards[eventId]?.items
+    : selectResult(state, 'assignedItems', eventId)?.records
+}
+
+/** Returns the items that the user can read, in card order. */
+export const selectStoredItems = (state, eventId) => selectLoadedItems(state, eventId) ?? NO_ITEMS
+
+export const selectStoredOpenItems = createSelector(
+  [(state, eventId) => selectRecords(state, 'assignedItems', eventId)],
+  (assignedItems) => assignedItems.filter((item) => item.status !== 'done'),
+)
+
+export function selectBoardConnection(state, eventId) {
+  return selectConnection(state, selectItemSource(state, eventId), eventId)
+}
+
+export function selectBoardLoadState(state, eventId) {
+  if (!selectCurrentMember(state, eventId)) {
+    // Saved memberships can predate an invitation, so only live ones prove that there is no access.
+    const userId = selectUserId(state)
+    const isLive = selectReadStatus(state, 'memberships', userId) === 'live'
+    return isLive ? 'noAccess' : selectPendingLoadState(state, 'memberships', userId)
+  }
+  if (!selectLoadedItems(state, eventId)) {
+    return selectPendingLoadState(state, selectItemSource(state, eventId), eventId)
+  }
+  const loadStates = ['event', 'locations', 'members'].map((name) => selectLoadState(state, name, eventId))
+  return loadStates.find((loadState) => loadState !== 'ready') ?? 'ready'
+}
+
+export const selectBoardSettings = (state, eventId) => state.boardSettings[eventId] ?? NO_SETTINGS
+export const selectLocations = (state, eventId) => selectRecords(state, 'locations', eventId)
+export const selectMembers = (state, eventId) => selectRecords(state, 'members', eventId)
+
+export const selectLocationsById = createSelector([selectLocations], (locations) =>
+  Object.fromEntries(locations.map((location) => [location.id, location])),
+)
+
+export const selectMembersById = createSelector([selectMembers], (members) =>
+  Object.fromEntries(members.map((member) => [member.userId, member])),
+)
+
+const selectItemProgress = createSelector([selectStoredItems], (items) => ({
+  doneCount: items.filter((item) => item.status === 'done').length,
+  totalCount: items.length,
+}))
+
+/** Returns whether the store holds every item that the user can read, with an open read that keeps them current. */
+export function selectIsTrackingAllItems(state, eventId) {
+  if (selectItemSource(state, eventId) === 'assignedItems') return selectLoadedItems(state, eventId) !== undefined
+  return state.boards[eventId]?.isComplete === true && selectReadStatus(state, 'board', eventId) !== undefined
+}
+
+/** Returns `{ doneCount, totalCount }` from the items if they are tracked, otherwise the last server count or null. */
+export function selectEventProgress(state, eventId) {
+  if (selectIsTrackingAllItems(state, eventId)) return selectItemProgress(state, eventId)
+  return selectRecords(state, 'progress', eventId)[0] ?? null
+}
