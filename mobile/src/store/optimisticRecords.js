@@ -2,6 +2,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 import { applyActionEffect } from './actionEffects.js'
 import {
+  compareBySequence,
+  filterByCollection,
   getTarget,
   groupActions,
   isConfirmed,
@@ -10,10 +12,6 @@ import {
   isIncludedIn,
   isRefused,
 } from './queuedActions.js'
-
-export function filterByCollection(actions, collection) {
-  return actions.filter((action) => getTarget(action).collection === collection)
-}
 
 /**
  * Returns `storedRecord` after `actions`, which all target it. From a refused action on, the server's values show, so
@@ -52,28 +50,25 @@ export function getOptimisticRecords(storedRecords, actions) {
 }
 
 /**
- * Returns the checklist counts of `item` after `checklistActions`. The counts come from counting entries, never from
- * adding to the item's, which may include an unconfirmed action already. But `storedEntries` go stale while the item
- * is closed, so an item count outside the range that this phone's actions explain is newer and is kept.
+ * Returns the checklist counts of `item` after `checklistActions`, each of which records the counts of the list on
+ * screen before and after it. Counts are assigned, never added, because the item's may include an unconfirmed action
+ * already. An item count outside the range that the actions explain includes a teammate's change and is kept.
  */
-function getChecklistCounts(item, storedEntries, checklistActions) {
-  const includedActions = checklistActions.filter((action) => isIncludedIn(item, action))
-  if (includedActions.length === checklistActions.length) return {}
+function getChecklistCounts(item, checklistActions) {
+  if (checklistActions.every((action) => isIncludedIn(item, action)) || checklistActions.some(isRefused)) return {}
 
-  const entriesBefore = getOptimisticRecords(storedEntries, includedActions)
-  const entriesAfter = getOptimisticRecords(storedEntries, checklistActions)
-  const areEntriesNewer = storedEntries.some((entry) => entry.updatedAt > item.updatedAt)
-
-  function chooseCount(itemCount, isCounted) {
-    const countBefore = entriesBefore.filter(isCounted).length
-    const countAfter = entriesAfter.filter(isCounted).length
+  const orderedActions = [...checklistActions].sort(compareBySequence)
+  function chooseCount(countName) {
+    const countBefore = orderedActions[0].checklistCounts.before[countName]
+    const countAfter = orderedActions.at(-1).checklistCounts.after[countName]
+    const itemCount = item[countName]
     const isInRange = itemCount >= Math.min(countBefore, countAfter) && itemCount <= Math.max(countBefore, countAfter)
-    return areEntriesNewer || isInRange ? countAfter : itemCount
+    return isInRange ? countAfter : itemCount
   }
 
   return {
-    checklistDoneCount: chooseCount(item.checklistDoneCount, (entry) => entry.done),
-    checklistTotalCount: chooseCount(item.checklistTotalCount, () => true),
+    checklistDoneCount: chooseCount('checklistDoneCount'),
+    checklistTotalCount: chooseCount('checklistTotalCount'),
   }
 }
 
@@ -84,12 +79,12 @@ function getPendingCompletion(actions) {
 }
 
 /** `actions` are all of the item's, including those on its checklist entries, comments and files. */
-export const getOptimisticItem = weakMapMemoize((storedItem, storedEntries, ...actions) => {
+export const getOptimisticItem = weakMapMemoize((storedItem, ...actions) => {
   const item = addSyncState(applyActions(storedItem, filterByCollection(actions, 'items')), actions)
   if (!item) return undefined
   return {
     ...item,
-    ...getChecklistCounts(item, storedEntries, filterByCollection(actions, 'checklist')),
+    ...getChecklistCounts(item, filterByCollection(actions, 'checklist')),
     pendingCompletion: getPendingCompletion(actions),
   }
 })

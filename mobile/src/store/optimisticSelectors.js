@@ -1,14 +1,8 @@
 // What the screens show: stored server state plus the queue. A record keeps its identity until it or its actions change.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { mergeItems } from './itemOrder.js'
-import {
-  applyActions,
-  filterByCollection,
-  getOptimisticItem,
-  getOptimisticRecord,
-  getOptimisticRecords,
-} from './optimisticRecords.js'
-import { groupActions, isRefused } from './queuedActions.js'
+import { applyActions, getOptimisticItem, getOptimisticRecord, getOptimisticRecords } from './optimisticRecords.js'
+import { filterByCollection, groupByItemId, isRefused } from './queuedActions.js'
 import { getStableArray } from './queueSelectors.js'
 import { selectConfirmedActions, selectQueuedActions } from './queueSlice.js'
 import {
@@ -28,57 +22,67 @@ const selectActions = createSelector([selectConfirmedActions, selectQueuedAction
 )
 
 // Actions on the user's own documents are under the key null.
-const selectActionsByItemId = createSelector([selectActions], (actions) =>
-  groupActions(actions, (action) => action.itemId),
-)
+const selectActionsByItemId = createSelector([selectActions], groupByItemId)
 
 function selectCollectionActions(state, itemId, collection) {
   return getStableArray(...filterByCollection(selectActionsByItemId(state).get(itemId) ?? [], collection))
 }
 
-export function selectItem(state, eventId, itemId) {
-  const storedItem = selectStoredItem(state, eventId, itemId)
-  const actions = selectActionsByItemId(state).get(itemId)
-  if (!actions) return storedItem
-  return getOptimisticItem(storedItem, selectStoredRecords(state, itemId, 'checklist'), ...actions)
-}
-
-const selectChangedItemIds = createSelector(
-  [selectActionsByItemId, (state, eventId) => eventId],
-  (actionsByItemId, eventId) =>
-    [...actionsByItemId.keys()].filter((itemId) => actionsByItemId.get(itemId)[0].eventId === eventId),
+// Without a membership nothing of the event shows, not even an unsent quick item.
+const selectEventActions = createSelector([selectActions, selectCurrentMember], (actions, member) =>
+  getStableArray(...actions.filter((action) => action.eventId === member?.eventId)),
 )
 
-/** One element for each of `selectChangedItemIds`, which is undefined for a deleted item. */
-function selectChangedItems(state, eventId) {
-  return getStableArray(...selectChangedItemIds(state, eventId).map((itemId) => selectItem(state, eventId, itemId)))
+const selectEventActionsByItemId = createSelector([selectEventActions], groupByItemId)
+
+export function selectItem(state, eventId, itemId) {
+  const storedItem = selectStoredItem(state, eventId, itemId)
+  const actions = selectEventActionsByItemId(state, eventId).get(itemId)
+  return actions ? getOptimisticItem(storedItem, ...actions) : storedItem
 }
 
+// The stored items that have actions, found in one pass over the board.
+const selectTargetedItemsById = createSelector(
+  [selectStoredItems, selectEventActionsByItemId],
+  (storedItems, actionsByItemId) => {
+    const targetedItems = actionsByItemId.size === 0 ? [] : storedItems.filter((item) => actionsByItemId.has(item.id))
+    return new Map(targetedItems.map((item) => [item.id, item]))
+  },
+)
+
 export const selectItems = createSelector(
-  [selectStoredItems, selectChangedItemIds, selectChangedItems],
-  (storedItems, changedItemIds, changedItems) => {
-    if (changedItemIds.length === 0) return storedItems
-    const removedIds = changedItemIds.filter((itemId, index) => !changedItems[index])
-    return mergeItems(storedItems, changedItems.filter(Boolean), removedIds)
+  [selectStoredItems, selectTargetedItemsById, selectEventActionsByItemId],
+  (storedItems, storedItemsById, actionsByItemId) => {
+    if (actionsByItemId.size === 0) return storedItems
+
+    const changedItems = []
+    const removedIds = []
+    for (const [itemId, actions] of actionsByItemId) {
+      const item = getOptimisticItem(storedItemsById.get(itemId), ...actions)
+      if (item) changedItems.push(item)
+      else removedIds.push(itemId)
+    }
+    return mergeItems(storedItems, changedItems, removedIds)
   },
 )
 
 /** The stored open items are live while the cached board may be stale, so the board only supplies additions. */
-export function selectOpenItemCount(state, eventId) {
-  const userId = selectUserId(state)
-  const isOpen = (item) => Boolean(item) && item.status !== 'done' && item.assigneeIds.includes(userId)
-  const openItems = selectStoredOpenItems(state, eventId)
+export const selectOpenItemCount = createSelector(
+  [selectStoredOpenItems, selectTargetedItemsById, selectEventActionsByItemId, selectUserId],
+  (openItems, boardItemsById, actionsByItemId, userId) => {
+    const isOpen = (item) => Boolean(item) && item.status !== 'done' && item.assigneeIds.includes(userId)
 
-  let openItemCount = openItems.length
-  for (const itemId of selectChangedItemIds(state, eventId)) {
-    const openItem = openItems.find((item) => item.id === itemId)
-    const storedItem = openItem ?? selectStoredItem(state, eventId, itemId)
-    const item = applyActions(storedItem, selectCollectionActions(state, itemId, 'items'))
-    if (openItem && !isOpen(item)) openItemCount -= 1
-    if (!isOpen(storedItem) && isOpen(item)) openItemCount += 1
-  }
-  return openItemCount
-}
+    let openItemCount = openItems.length
+    for (const [itemId, actions] of actionsByItemId) {
+      const openItem = openItems.find((item) => item.id === itemId)
+      const storedItem = openItem ?? boardItemsById.get(itemId)
+      const item = applyActions(storedItem, filterByCollection(actions, 'items'))
+      if (openItem && !isOpen(item)) openItemCount -= 1
+      if (!isOpen(storedItem) && isOpen(item)) openItemCount += 1
+    }
+    return openItemCount
+  },
+)
 
 function createSectionSelector(section) {
   return createSelector(

@@ -26,3 +26,7 @@ export const selectUnsentCounts = createSelector(
 )
 
 export const selectUploadProgress = (state, actionId) => state.queue.uploadProgressByActionId[actionId]
+
+export function selectIsFileQueued(state, fileId) {
+  return selectQueuedActions(state).some(({ payload }) => payload.file?.id === fileId)
+}

@@ -75,6 +75,14 @@ export function isRefused(action) {
   return action.failure !== null && !hasNetworkFailure(action)
 }
 
+export function compareBySequence(left, right) {
+  return left.sequence - right.sequence
+}
+
+export function filterByCollection(actions, collection) {
+  return actions.filter((action) => getTarget(action).collection === collection)
+}
+
 /** Returns a Map from each `getKey(action)` to the actions with that key, in their original order. */
 export function groupActions(actions, getKey) {
   const actionsByKey = new Map()
@@ -84,4 +92,8 @@ export function groupActions(actions, getKey) {
     actionsByKey.get(key).push(action)
   }
   return actionsByKey
+}
+
+export function groupByItemId(actions) {
+  return groupActions(actions, (action) => action.itemId)
 }

@@ -1,0 +1,46 @@
+// One user's queue, staged files and drafts. docs/offline-and-sync.md describes the guarantees.
+import { createAttachments } from './writePath/createAttachments.js'
+import { createDrafts } from './writePath/createDrafts.js'
+import { createQueue } from './writePath/createQueue.js'
+import { createScopedStore } from './writePath/createScopedStore.js'
+import { watchUnsentReminder } from './writePath/watchUnsentReminder.js'
+
+/** `refreshItem(eventId, itemId, sections)` reads the item and those sections from the server into stored data. */
+export function createWritePath({ services, store, userId, installationId, refreshItem }) {
+  const stopController = new AbortController()
+  const stopSignal = stopController.signal
+  const context = {
+    services,
+    store: createScopedStore(store, stopSignal),
+    userId,
+    installationId,
+    refreshItem,
+    stopSignal,
+    // Work that stop() interrupts ends with `cancelled`, which is not a fault.
+    reportError(error) {
+      if (error.reason !== 'cancelled') services.reportError(error)
+    },
+  }
+  const { attachments, removeOrphanedFiles } = createAttachments(context)
+  const { drafts, loadDrafts } = createDrafts(context)
+  const { queue, loadQueue, startSending } = createQueue(context, attachments)
+
+  return {
+    queue,
+    attachments,
+    drafts,
+
+    async start() {
+      await loadQueue()
+      await loadDrafts()
+      await removeOrphanedFiles().catch(context.reportError)
+      if (stopSignal.aborted) return
+
+      startSending()
+      watchUnsentReminder(context)
+    },
+
+    /** After this call nothing is sent, stored, deleted or dispatched. Stored data stays for the user's next session. */
+    stop: () => stopController.abort(),
+  }
+}
