@@ -6,6 +6,7 @@ import { filterByCollection, groupByItemId, isRefused } from './queuedActions.js
 import { getStableArray } from './queueSelectors.js'
 import { selectConfirmedActions, selectQueuedActions } from './queueSlice.js'
 import {
+  selectCurrentMember,
   selectStoredItem,
   selectStoredItems,
   selectStoredNotifications,
