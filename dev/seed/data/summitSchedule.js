@@ -1,0 +1,78 @@
+// The schedule of the live event. Each row is [itemNumber, title, location, start, end, assigneeIds, tags].
+const LOAD_IN_DAY = [
+  ['1', 'Unload trucks 1 and 2', 'Loading dock', '05:00', '06:00', ['jose', 'theo'], ['logistics']],
+  ['2', 'Mark the floor and rigging points', 'Hall A', '05:00', '06:00', ['diego'], ['rigging']],
+  ['3', 'Unload truck 3', 'Loading dock', '06:00', '06:30', ['jose'], ['logistics']],
+  ['4', 'Hang chain motors', 'Hall A', '06:00', '07:00', ['diego', 'ming'], ['rigging']],
+  ['5', 'Build the main stage deck', 'Hall A', '06:00', '07:30', ['theo', 'jose'], ['stage']],
+  ['6', 'Tie in 400 A main power', 'Hall A', '06:00', '07:00', ['priya'], ['power']],
+  ['7', 'Assemble upstage truss', 'Hall A', '07:00', '08:00', ['diego', 'ming'], ['rigging', 'stage']],
+  ['8', 'Hang upstage wash', 'Hall A', '08:00', '10:30', ['theo', 'maya'], ['lighting']],
+  ['9', 'Tie in 200 A feeder', 'Hall B', '09:00', '10:00', ['priya'], ['power']],
+  ['10', 'Build registration counters', 'Foyer', '07:00', '08:00', ['dana'], ['furniture']],
+  ['11', 'Fly the main PA', 'Hall A', '08:00', '09:00', ['ming', 'priya'], ['audio', 'rigging']],
+  ['12', 'Set up front of house', 'Hall A', '07:30', '09:00', ['jordan'], ['audio', 'video']],
+  ['13', 'Run the fiber snake to the stage', 'Hall A', '09:00', '09:30', ['jordan'], ['audio']],
+  ['14', 'Fly downstage truss to trim', 'Hall A', '10:00', '11:30', ['diego', 'theo'], ['rigging', 'stage']],
+  ['15', 'Hang the upstage drape', 'Hall A', '08:30', '09:30', ['jose'], ['stage']],
+  ['16', 'Build the Hall B stage', 'Hall B', '07:30', '08:30', ['jose'], ['stage']],
+  ['17', 'Build and map LED wall', 'Hall A', '10:30', '13:00', ['jordan', 'maya'], ['video']],
+  ['18', 'Set 30 rounds for lunch', 'Terrace', '08:00', '09:00', ['dana'], ['furniture', 'catering']],
+  ['19', 'Furnish the green room', 'Green room', '09:00', '09:30', ['dana'], ['furniture']],
+  ['20', 'Hang the welcome banners', 'Foyer', '09:00', '09:30', ['ming'], ['signage']],
+  ['21', 'Rig the Hall B screen and projector', 'Hall B', '09:30', '10:00', ['jordan'], ['video']],
+  ['22', 'Set 640 chairs, theatre style', 'Hall A', '11:00', '13:00', ['priya', 'dana'], ['seating']],
+  ['23', 'Set 180 chairs in Hall B', 'Hall B', '09:30', '10:00', ['dana'], ['seating']],
+  ['24', 'String the terrace lights', 'Terrace', '09:30', '10:00', ['ming'], ['lighting']],
+  ['25', 'Line check keynote mics', 'Hall B', '11:30', '12:00', [], ['audio']],
+  ['26', 'Install badge printers', 'Foyer', '08:00', '08:30', ['maya'], ['registration']],
+  ['27', 'Fit stage stairs and handrails', 'Hall A', '07:30', '08:00', ['theo'], ['stage', 'safety']],
+  ['28', 'Ramp the cable crossings', 'Hall A', '09:30', '10:00', ['jose'], ['power', 'safety']],
+  ['29', 'Check in the rental furniture', 'Loading dock', '06:30', '07:00', ['dana', 'jose'], ['logistics']],
+  ['30', 'Hand out radios and headsets', 'Green room', '05:30', '06:00', ['maya'], ['comms']],
+  ['31', 'Patch the lighting console', 'Hall A', '09:00', '10:00', ['diego'], ['lighting']],
+  ['32', 'Run power to registration', 'Foyer', '07:00', '07:30', ['priya'], ['power']],
+  ['33', 'Run power to the catering stations', 'Terrace', '07:30', '08:00', ['priya'], ['power', 'catering']],
+  ['34', 'Coordinate wireless frequencies', 'Hall A', '06:30', '07:30', ['jordan'], ['audio', 'comms']],
+  ['35', 'Mount the green room show monitor', 'Green room', '10:00', '10:15', ['jordan'], ['video']],
+  ['36', 'Set the Hall B lighting towers', 'Hall B', '08:00', '09:00', ['diego'], ['lighting']],
+  ['37', 'Walk the exits with the venue', 'Hall B', '12:00', '12:30', ['maya'], ['safety']],
+  ['38', 'Store the empty cases', 'Loading dock', '10:30', '12:00', ['jose'], ['logistics']],
+  ['39', 'Place wayfinding signs', 'Foyer', '10:30', '11:30', ['jose', 'sam'], ['signage']],
+  ['40', 'Dress the lunch tables', 'Terrace', '10:30', '12:00', ['dana'], ['catering']],
+  ['41', 'Hang the delay speakers', 'Hall A', '10:30', '11:30', ['ming'], ['audio', 'rigging']],
+  ['42', 'Test badge scanning', 'Foyer', '10:30', '11:30', ['maya'], ['registration']],
+  ['43', 'Hang the sponsor wall graphic', 'Foyer', '10:30', '12:00', ['jose'], ['signage']],
+  ['44', 'Focus the stage lighting', 'Hall A', '13:00', '15:00', ['diego', 'theo'], ['lighting', 'stage']],
+  ['45', 'Tune the PA', 'Hall A', '15:00', '16:00', ['priya'], ['audio']],
+  ['46', 'Set and shade three cameras', 'Hall A', '14:00', '15:30', ['jordan'], ['video']],
+  ['47', 'Fire marshal inspection', 'Hall A', '16:00', '16:30', ['maya'], ['safety']],
+  ['48', 'Cue-to-cue with the keynote speaker', 'Hall A', '16:30', '18:00', ['maya', 'diego', 'jordan'], ['show']],
+]
+
+const SHOW_DAY = [
+  ['49', 'Power up and check all systems', 'Hall A', '07:00', '08:00', ['priya', 'jordan'], ['power', 'show']],
+  ['50', 'Open registration', 'Foyer', '07:30', '09:00', ['sam', 'jose'], ['registration']],
+  ['51', 'Mic up the keynote speakers', 'Green room', '08:30', '09:00', ['priya'], ['audio']],
+  ['52', 'Run the opening keynote', 'Hall A', '09:00', '10:30', ['diego', 'jordan', 'priya', 'theo'], ['show']],
+  ['53', 'Reset the stage for the panel', 'Hall A', '10:30', '11:00', ['theo', 'jose'], ['stage']],
+  ['54', 'Turn Hall B to classroom seating', 'Hall B', '12:00', '13:30', ['dana', 'sam'], ['seating']],
+  ['55', 'Set the evening reception', 'Terrace', '16:00', '17:30', ['dana', 'jose'], ['catering', 'furniture']],
+]
+
+const STRIKE_DAY = [
+  ['56', 'Run the closing session', 'Hall A', '11:00', '12:30', ['diego', 'jordan', 'priya'], ['show']],
+  ['57', 'Strike the LED wall', 'Hall A', '13:00', '15:00', ['jordan', 'theo'], ['video', 'strike']],
+  ['58', 'Land and strip the truss', 'Hall A', '15:00', '18:00', ['diego', 'ming'], ['rigging', 'strike']],
+  ['59', 'Count out the rental furniture', 'Loading dock', '15:00', '17:00', ['dana'], ['furniture', 'strike']],
+  ['60', 'Load the trucks', 'Loading dock', '18:00', '21:00', ['jose', 'theo', 'sam'], ['logistics', 'strike']],
+]
+
+export const SUMMIT_DAYS = [LOAD_IN_DAY, SHOW_DAY, STRIKE_DAY]
+
+export const SUMMIT_UNSCHEDULED_ROWS = [
+  ['61', 'Restock gaffer tape and batteries', null, null, null, ['theo'], ['logistics']],
+  ['62', 'Collect the crew timesheets', null, null, null, ['diego'], []],
+  ['63', 'Label the spare radios', 'Green room', null, null, [], ['comms']],
+  ['Q1', 'Find two more easels for the sponsors', 'Foyer', null, null, ['theo'], ['signage']],
+]
