@@ -13,10 +13,10 @@ const ALL_INTERFACES = '0.0.0.0'
 const CLIENT_EMULATOR_NAMES = ['auth', 'firestore', 'functions']
 const SERVER_NAMES = [...CLIENT_EMULATOR_NAMES, 'functionsInspector', 'hub', 'objectStore', 'pushRelay']
 
-async function checkPrerequisites(listenHost) {
+async function checkPrerequisites(listenHost, serverNames) {
   await assertCommandInstalled('firebase', 'The Firebase CLI')
   await assertCommandInstalled('java', 'Java')
-  for (const serverName of SERVER_NAMES) {
+  for (const serverName of serverNames) {
     await assertPortFree({ host: listenHost, port: PORTS[serverName], serverName })
   }
 }
@@ -42,12 +42,13 @@ async function warmUpFunctions(logPath) {
 
 /**
  * Resolves when the backend accepts requests, and points `process.env` at it. `host` is the address at which devices
- * reach this machine; any other than the loopback address opens the backend to the network.
+ * reach this machine; any other than the loopback address opens the backend to the network. `extraServerNames` are
+ * further keys of `PORTS` that must be free.
  */
-export async function startBackend({ host = LOOPBACK_HOST, configPath = DEV_CONFIG_PATH } = {}) {
+export async function startBackend({ host = LOOPBACK_HOST, configPath = DEV_CONFIG_PATH, extraServerNames = [] } = {}) {
   const isLan = host !== LOOPBACK_HOST
   const listenHost = isLan ? ALL_INTERFACES : LOOPBACK_HOST
-  await checkPrerequisites(listenHost)
+  await checkPrerequisites(listenHost, [...SERVER_NAMES, ...extraServerNames])
   Object.assign(process.env, { DEV_BACKEND_HOST: host, METADATA_SERVER_DETECTION: 'none' })
 
   const servers = []

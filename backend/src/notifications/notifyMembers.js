@@ -1,0 +1,21 @@
+// Writes Notification documents.
+import { FieldValue } from 'firebase-admin/firestore'
+import { createIfAbsent, getCollection } from '../services/documents.js'
+import { hashParts } from './hashParts.js'
+
+/** Creates at most one notification per member, `causeId` and kind of `content`, however often a trigger runs. */
+export async function notifyMembers(members, { causeId, itemId = null, content }) {
+  const creations = members.map(({ userId, eventId }) => {
+    const notificationId = hashParts([userId, causeId, content.type, content.attentionReason])
+    return createIfAbsent(getCollection('notifications').doc(notificationId), {
+      userId,
+      eventId,
+      itemId,
+      attentionReason: null,
+      ...content,
+      read: false,
+      createdAt: FieldValue.serverTimestamp(),
+    })
+  })
+  await Promise.all(creations)
+}
