@@ -1,0 +1,26 @@
+// Browser stand-ins for the services that exist only on a phone.
+import { permissions } from '@rigday/mobile/src/services/permissions.js'
+import BrowserDateTimeDialog from './BrowserDateTimeDialog.jsx'
+import { browserFileStorage } from './browserFileStorage.js'
+
+export const browserServices = {
+  fileStorage: browserFileStorage,
+  DateTimeDialog: BrowserDateTimeDialog,
+
+  dialogs: {
+    confirm: async ({ title, message }) => window.confirm(message ? `${title}\n\n${message}` : title),
+  },
+
+  permissions: {
+    ...permissions,
+    async openSettings() {
+      window.alert('On a phone this opens Settings. Here, use the site settings beside the address bar.')
+    },
+  },
+
+  sharing: {
+    async openFile(uri, { name }) {
+      Object.assign(document.createElement('a'), { href: uri, download: name }).click()
+    },
+  },
+}

@@ -1,0 +1,15 @@
+// The system's confirmation dialog.
+import { Alert } from 'react-native'
+
+export const dialogs = {
+  /** Resolves to whether the user confirmed. Android's back button and a tap outside count as cancelling. */
+  confirm({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive = false }) {
+    return new Promise((resolve) => {
+      const buttons = [
+        { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+      ]
+      Alert.alert(title, message, buttons, { cancelable: true, onDismiss: () => resolve(false) })
+    })
+  },
+}
