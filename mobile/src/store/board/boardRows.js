@@ -17,3 +17,11 @@ function getGroupRows(group, isCollapsed) {
 export function getBoardRows(groups, collapsedKeys = []) {
   return [].concat(...groups.map((group) => getGroupRows(group, collapsedKeys.includes(group.key))))
 }
+
+export function getHeaderIndexes(rows) {
+  const headerIndexes = []
+  rows.forEach((row, index) => {
+    if (row.rowType === 'header') headerIndexes.push(index)
+  })
+  return headerIndexes
+}

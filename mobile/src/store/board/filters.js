@@ -8,16 +8,11 @@ export const UNASSIGNED_ID = '__unassigned__'
 
 export const LIST_FILTER_FIELDS = ['statuses', 'flags', 'locationIds', 'assigneeIds', 'tags']
 
-/** `flags` holds 'late' and 'needsAttention'. The day indexes are inclusive days of the event's time zone. */
-export const EMPTY_FILTERS = {
-  statuses: [],
-  flags: [],
-  locationIds: [],
-  assigneeIds: [],
-  tags: [],
-  firstDayIndex: null,
-  lastDayIndex: null,
-}
+/** The day indexes are inclusive days of the event's time zone. */
+export const NO_DAY_RANGE = { firstDayIndex: null, lastDayIndex: null }
+
+/** `flags` can hold 'late' and 'needsAttention'. */
+export const EMPTY_FILTERS = { statuses: [], flags: [], locationIds: [], assigneeIds: [], tags: [], ...NO_DAY_RANGE }
 
 /** Returns `savedFilters` with every field present, and without the locations and members that left the event. */
 export function resolveFilters(savedFilters, { locations, members }) {

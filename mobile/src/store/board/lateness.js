@@ -1,5 +1,6 @@
 // How far an item is behind its schedule.
 import { millisecondsInMinute } from 'date-fns/constants'
+import { formatDuration } from '../../utils/eventTime.js'
 
 /**
  * Returns the milliseconds since the start of a To do item, or since the end of any other open item.
@@ -11,4 +12,10 @@ export function getLatenessMs(item, nowMs) {
   const dueAt = item.status === 'todo' ? (item.startsAt ?? item.endsAt) : item.endsAt
   const latenessMs = nowMs - (dueAt ?? nowMs)
   return latenessMs < millisecondsInMinute ? 0 : latenessMs
+}
+
+/** Returns, for example, '42 min late', or null when `item` is not late. */
+export function formatLateness(item, nowMs) {
+  const latenessMs = getLatenessMs(item, nowMs)
+  return latenessMs === 0 ? null : `${formatDuration(latenessMs)} late`
 }

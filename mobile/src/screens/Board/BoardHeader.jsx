@@ -1,0 +1,60 @@
+// The Board's top bar: the event's name, the connection indicator and the event's local time.
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import AppText from '../../components/AppText.jsx'
+import NotificationBell from '../../components/NotificationBell.jsx'
+import ScreenHeader from '../../components/ScreenHeader.jsx'
+import { maxFontScales, radii } from '../../constants/theme.js'
+import { useAnnouncement } from '../../hooks/useAnnouncement.js'
+import { useNow } from '../../hooks/useNow.js'
+import { useStyles } from '../../hooks/useStyles.js'
+import { selectBoardConnection, selectEvent } from '../../store/storedSelectors.js'
+import { formatTime, formatZoneName } from '../../utils/eventTime.js'
+
+const CONNECTION_APPEARANCE = {
+  connecting: { label: 'Connecting', tone: 'neutral' },
+  live: { label: 'Live', tone: 'accent' },
+  offline: { label: 'Offline – showing saved data', tone: 'warning' },
+}
+
+/** The indicator describes the data on screen, so it shows only when `isLoaded`. `children` are further actions. */
+export default function BoardHeader({ eventId, isLoaded = true, children }) {
+  const styles = useStyles(createStyles)
+  const nowMs = useNow()
+  const event = useSelector((state) => selectEvent(state, eventId))
+  const connection = useSelector((state) => selectBoardConnection(state, eventId))
+  const { label, tone } = CONNECTION_APPEARANCE[connection]
+  useAnnouncement(isLoaded && connection === 'offline' ? label : null)
+
+  if (!event) return <ScreenHeader isFullWidth />
+
+  const localTime = `${formatTime(nowMs, event.timeZone)} ${formatZoneName(nowMs, event.timeZone)}`
+  const indicatorWithTime = (
+    <>
+      {connection === 'live' && (
+        <View style={styles.dotFrame}>
+          <View style={styles.dot} />
+        </View>
+      )}
+      <AppText variant="captionStrong" tone={tone} maxFontSizeMultiplier={maxFontScales.fixedBar}>
+        {label}
+      </AppText>
+      {connection === 'offline' ? '\n' : ' · '}
+      {localTime}
+    </>
+  )
+
+  return (
+    <ScreenHeader isFullWidth title={event.name} subtitle={isLoaded ? indicatorWithTime : localTime}>
+      {children}
+      <NotificationBell />
+    </ScreenHeader>
+  )
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    // A view inside text has no margins.
+    dotFrame: { width: 13, height: 9 },
+    dot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: palette.accentText },
+  })

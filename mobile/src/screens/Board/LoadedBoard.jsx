@@ -1,0 +1,84 @@
+// A board that has items: its header, its controls and the items that match them.
+import { canApplyAction } from '@rigday/domain'
+import { useMemo } from 'react'
+import { StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
+import UnsentBanner from '../../components/UnsentBanner.jsx'
+import { spacing } from '../../constants/theme.js'
+import { getBoardGroups } from '../../store/board/boardGroups.js'
+import { EMPTY_FILTERS } from '../../store/board/filters.js'
+import { prepareSearch } from '../../store/board/search.js'
+import { selectItems } from '../../store/optimisticSelectors.js'
+import { BoardContext } from './BoardContext.js'
+import BoardGroups from './BoardGroups.jsx'
+import BoardHeader from './BoardHeader.jsx'
+import BoardToolbar from './BoardToolbar.jsx'
+import ActiveFilterChips from './filters/ActiveFilterChips.jsx'
+import FilterButtons from './filters/FilterButtons.jsx'
+import NoMatches from './NoMatches.jsx'
+import OfflineSaveBanner from './offline/OfflineSaveBanner.jsx'
+import OfflineSaveButton from './offline/OfflineSaveButton.jsx'
+import { useBoardQuery } from './useBoardQuery.js'
+import { useChangeTracker } from './useChangeTracker.js'
+
+export default function LoadedBoard({ eventId, member }) {
+  const items = useSelector((state) => selectItems(state, eventId))
+  const changeTracker = useChangeTracker(eventId)
+  const { query, searchInput, canFilter, changeSearchInput, setFilters, setGrouping } = useBoardQuery(eventId, member)
+  const { searchText, filters, grouping, timeZone, nowMs } = query
+  const groups = useMemo(() => getBoardGroups(items, query), [items, query])
+  const hasMatches = groups.some((group) => group.items.length > 0)
+
+  const board = useMemo(
+    () => ({ eventId, timeZone, nowMs, grouping, changeTracker }),
+    [eventId, timeZone, nowMs, grouping, changeTracker],
+  )
+
+  // Each query gets a new list, so that no match is hidden by an earlier scroll position or a collapsed group.
+  const queryKey = JSON.stringify([grouping, searchText, filters])
+
+  function clearQuery() {
+    changeSearchInput('')
+    setFilters(EMPTY_FILTERS)
+  }
+
+  const notices = (
+    <>
+      <ActiveFilterChips filters={filters} onChange={setFilters} />
+      <UnsentBanner style={styles.banner} />
+      <OfflineSaveBanner style={styles.banner} />
+    </>
+  )
+
+  return (
+    <BoardContext value={board}>
+      <BoardHeader eventId={eventId}>{hasMatches && <OfflineSaveButton groups={groups} />}</BoardHeader>
+      <BoardToolbar
+        searchInput={searchInput}
+        grouping={grouping}
+        onSearchChange={changeSearchInput}
+        onSearchFocus={() => prepareSearch(items)}
+        onGroupingChange={setGrouping}
+      >
+        {canFilter && <FilterButtons query={query} onChange={setFilters} />}
+      </BoardToolbar>
+      {hasMatches ? (
+        <BoardGroups
+          key={queryKey}
+          groups={groups}
+          notices={notices}
+          canAddItem={canApplyAction('createQuickItem', member)}
+        />
+      ) : (
+        <>
+          {notices}
+          <NoMatches query={query} onClear={clearQuery} />
+        </>
+      )}
+    </BoardContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+})

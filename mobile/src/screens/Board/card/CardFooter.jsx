@@ -1,0 +1,39 @@
+// A card's state labels, tags and assignees.
+import { StyleSheet, View } from 'react-native'
+import AvatarGroup from '../../../components/AvatarGroup.jsx'
+import Label from '../../../components/Label.jsx'
+import LateLabel from '../../../components/LateLabel.jsx'
+import StatusLabel from '../../../components/StatusLabel.jsx'
+import { spacing } from '../../../constants/theme.js'
+import { useBoard } from '../BoardContext.js'
+import { getSyncLabel } from './describeCard.js'
+
+const MAX_TAG_COUNT = 3
+
+export default function CardFooter({ item, assignees }) {
+  const { grouping, nowMs } = useBoard()
+  const syncLabel = getSyncLabel(item)
+  const omittedTagCount = item.tags.length - MAX_TAG_COUNT
+
+  return (
+    <View style={styles.footer}>
+      <View style={styles.labels}>
+        {(grouping !== 'status' || item.status === 'done') && <StatusLabel status={item.status} />}
+        {syncLabel && <Label {...syncLabel} />}
+        <LateLabel item={item} nowMs={nowMs} />
+        {item.needsAttention && <Label text="Needs attention" icon="flag" tone="warning" />}
+        {item.tags.slice(0, MAX_TAG_COUNT).map((tag, index) => (
+          // Index keys let a recycled card reuse its views.
+          <Label key={index} text={tag} />
+        ))}
+        {omittedTagCount > 0 && <Label text={`+${omittedTagCount}`} icon="tag" />}
+      </View>
+      <AvatarGroup members={assignees} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: spacing.xs },
+})

@@ -1,0 +1,77 @@
+// The Quick Item form. Saving returns to the Board, and leaving with unsaved input asks first.
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import Banner from '../../components/Banner.jsx'
+import BottomBar from '../../components/BottomBar.jsx'
+import Button from '../../components/Button.jsx'
+import { formColumn, spacing } from '../../constants/theme.js'
+import { useServices } from '../../context/ServicesContext.js'
+import { useSnackbar } from '../../context/SnackbarContext.js'
+import AssigneesField from './AssigneesField.jsx'
+import LocationField from './LocationField.jsx'
+import TagsField from './TagsField.jsx'
+import TimeWindowField from './TimeWindowField.jsx'
+import TitleField from './TitleField.jsx'
+import { useQuickItemForm } from './useQuickItemForm.js'
+
+const DISCARD_QUESTION = {
+  title: 'Discard this item?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+}
+
+export default function QuickItemForm({ event }) {
+  const navigation = useNavigation()
+  const { createId, dialogs } = useServices()
+  const { showSnackbar } = useSnackbar()
+  const eventId = event.id
+  const [itemId] = useState(createId)
+  const { form, addNewTag, saveItem } = useQuickItemForm(eventId, itemId)
+  const { control } = form
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful: isSaved } = form.formState
+
+  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
+    if (await dialogs.confirm(DISCARD_QUESTION)) navigation.dispatch(data.action)
+  })
+
+  // Going back waits for the render that turns the question off. Open reaches an item that the Board's filters hide.
+  useEffect(() => {
+    if (!isSaved) return
+    navigation.goBack()
+    showSnackbar({
+      message: 'Item added to To do',
+      actionLabel: 'Open',
+      onAction: () => navigation.navigate('ItemDetail', { eventId, itemId }),
+    })
+  }, [isSaved, navigation, showSnackbar, eventId, itemId])
+
+  return (
+    <>
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
+        <TitleField control={control} />
+        <LocationField control={control} eventId={eventId} />
+        <TimeWindowField control={control} event={event} />
+        <AssigneesField control={control} eventId={eventId} />
+        <TagsField control={control} eventId={eventId} onAddNewTag={addNewTag} />
+      </ScrollView>
+      <BottomBar>
+        <View style={styles.actions}>
+          {errors.root && <Banner isAlert tone="error" message={errors.root.message} />}
+          <Button label="Save item" isLoading={isSubmitting || isSaved} onPress={saveItem} />
+        </View>
+      </BottomBar>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  fields: { ...formColumn, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  actions: { flex: 1, gap: spacing.sm },
+})
