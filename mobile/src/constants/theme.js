@@ -22,6 +22,7 @@ export const lightPalette = {
   surfaceVariant: '#EBEDF1',
   selectedSegment: WHITE,
   border: '#E1E4EA',
+  controlBorder: '#D5D9E2',
   text: NAVY,
   textMuted: '#566074',
   accent: '#10B981',
@@ -32,6 +33,7 @@ export const lightPalette = {
   onInverse: '#F1F5F9',
   inverseAccent: '#34D399',
   scrim: 'rgba(10, 16, 38, 0.6)',
+  shimmer: ['#FFFFFF00', '#FFFFFFB0', '#FFFFFF00'],
   cardShadow: '0 1px 2px rgba(10, 16, 38, 0.06)',
   floatingShadow: '0 6px 18px rgba(10, 16, 38, 0.22)',
   tones: {
@@ -51,6 +53,7 @@ export const darkPalette = {
   surfaceVariant: '#252D4B',
   selectedSegment: NAVY,
   border: '#2A3150',
+  controlBorder: '#3A4368',
   text: '#F1F5F9',
   textMuted: '#A3B0C5',
   accent: '#34D399',
@@ -61,6 +64,7 @@ export const darkPalette = {
   onInverse: NAVY,
   inverseAccent: '#047857',
   scrim: 'rgba(2, 4, 12, 0.72)',
+  shimmer: ['#1A213B00', '#1A213BB0', '#1A213B00'],
   cardShadow: '0 1px 2px rgba(0, 0, 0, 0.2)',
   floatingShadow: '0 6px 18px rgba(0, 0, 0, 0.5)',
   tones: {
@@ -95,3 +99,6 @@ export const sizes = { touchTarget: 44, primaryButton: 54, formWidth: 640, wideL
 
 /** The largest text scale of content, and of bars and headers that stay on screen while the content scrolls. */
 export const maxFontScales = { content: 2, fixedBar: 1.3 }
+
+/** Centres a form or a single-column list on a wide screen. */
+export const formColumn = { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center' }

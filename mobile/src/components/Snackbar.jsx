@@ -1,0 +1,70 @@
+// A short message above the bottom bar, with at most one action.
+import { useEffect } from 'react'
+import { Animated, KeyboardAvoidingView, StyleSheet } from 'react-native'
+import { formColumn, radii, sizes, spacing } from '../constants/theme.js'
+import { useAnnouncement } from '../hooks/useAnnouncement.js'
+import { useBottomPadding } from '../hooks/useBottomPadding.js'
+import { useEntranceAnimation } from '../hooks/useEntranceAnimation.js'
+import { useStyles } from '../hooks/useStyles.js'
+import AppText from './AppText.jsx'
+import PressableScale from './PressableScale.jsx'
+
+const MESSAGE_DURATION_MS = 5000
+const ACTION_DURATION_MS = 8000
+
+export default function Snackbar({ message, actionLabel, onAction, onDismiss }) {
+  const styles = useStyles(createStyles)
+  const progress = useEntranceAnimation()
+  const marginBottom = useBottomPadding() + sizes.primaryButton + spacing.xl
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.lg, 0] })
+  useAnnouncement(message)
+
+  useEffect(() => {
+    const timerId = setTimeout(onDismiss, actionLabel ? ACTION_DURATION_MS : MESSAGE_DURATION_MS)
+    return () => clearTimeout(timerId)
+  }, [actionLabel, onDismiss])
+
+  function runAction() {
+    onDismiss()
+    onAction()
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.frame]}>
+      <Animated.View
+        style={[
+          styles.snackbar,
+          !actionLabel && styles.passive,
+          { marginBottom, opacity: progress, transform: [{ translateY }] },
+        ]}
+      >
+        <AppText variant="captionStrong" color="onInverse" accessibilityRole="alert" style={styles.message}>
+          {message}
+        </AppText>
+        {actionLabel && (
+          <PressableScale accessibilityLabel={actionLabel} onPress={runAction} style={styles.action}>
+            <AppText variant="button" color="inverseAccent">
+              {actionLabel}
+            </AppText>
+          </PressableScale>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    frame: { justifyContent: 'flex-end', paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+    snackbar: {
+      ...formColumn,
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderRadius: radii.control,
+      backgroundColor: palette.inverseSurface,
+      boxShadow: palette.floatingShadow,
+    },
+    passive: { pointerEvents: 'none' },
+    message: { flex: 1, padding: spacing.lg },
+    action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  })

@@ -1,0 +1,8 @@
+// The system's Reduce Motion setting.
+import { createContext, useContext } from 'react'
+
+export const ReducedMotionContext = createContext(false)
+
+export function useReducedMotion() {
+  return useContext(ReducedMotionContext)
+}
