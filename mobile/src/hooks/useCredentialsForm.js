@@ -1,0 +1,33 @@
+// The state of a form that submits to the authentication service.
+import { valibotResolver } from '@hookform/resolvers/valibot'
+import { useForm } from 'react-hook-form'
+import { Keyboard } from 'react-native'
+import { useServices } from '../context/ServicesContext.js'
+import { getErrorMessage } from '../utils/errorMessages.js'
+
+/** `submit` validates against `schema`, then calls `onSubmit(values)`. A rejection becomes `errorMessage`. */
+export function useCredentialsForm({ schema, defaultValues, onSubmit }) {
+  const { reportError } = useServices()
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    resolver: valibotResolver(schema),
+    defaultValues,
+  })
+
+  async function submitValues(values) {
+    Keyboard.dismiss()
+    try {
+      await onSubmit(values)
+    } catch (error) {
+      if (!error.reason || error.reason === 'unknown') reportError(error)
+      setError('root', { message: getErrorMessage(error) })
+    }
+  }
+
+  return {
+    control,
+    setFocus,
+    submit: handleSubmit(submitValues),
+    isSubmitting: formState.isSubmitting,
+    errorMessage: formState.errors.root?.message,
+  }
+}

@@ -1,0 +1,64 @@
+// The card of an upcoming or past event.
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import AppText from '../../components/AppText.jsx'
+import Card from '../../components/Card.jsx'
+import Label from '../../components/Label.jsx'
+import { maxFontScales, radii, spacing } from '../../constants/theme.js'
+import { useLargeText } from '../../hooks/useLargeText.js'
+import { useStyles } from '../../hooks/useStyles.js'
+import { selectOpenItemCount } from '../../store/optimisticSelectors.js'
+import { formatDatesAndVenue } from '../../utils/eventSections.js'
+import { getDayParts, getEventDays } from '../../utils/eventTime.js'
+
+const DATE_TILE_SIZE = 52
+
+export default function EventCard({ event, nowMs, isPast, onPress }) {
+  const styles = useStyles(createStyles)
+  const isTextLarge = useLargeText()
+  const openItemCount = useSelector((state) => selectOpenItemCount(state, event.id))
+
+  const { month, day } = getDayParts(getEventDays(event).firstDayIndex)
+  const datesAndVenue = formatDatesAndVenue(event, nowMs)
+  // The open items of a past event are not tracked, so it has no count to show.
+  const statusText = isPast ? 'Ended' : `${openItemCount} open`
+
+  return (
+    <Card accessibilityLabel={`${event.name}, ${datesAndVenue}, ${statusText}`} onPress={onPress} style={styles.card}>
+      <View style={styles.dateTile}>
+        <AppText variant="label" maxFontSizeMultiplier={maxFontScales.fixedBar}>
+          {month.toUpperCase()}
+        </AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={maxFontScales.fixedBar}>
+          {day}
+        </AppText>
+      </View>
+      <View style={styles.text}>
+        <AppText variant="cardTitle" numberOfLines={3}>
+          {event.name}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          {datesAndVenue}
+        </AppText>
+        {isTextLarge && <Label text={statusText} style={styles.stackedLabel} />}
+      </View>
+      {!isTextLarge && <Label text={statusText} />}
+    </Card>
+  )
+}
+
+const createStyles = (palette) =>
+  StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 14 },
+    dateTile: {
+      minWidth: DATE_TILE_SIZE,
+      minHeight: DATE_TILE_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.xs,
+      borderRadius: radii.control,
+      backgroundColor: palette.surfaceVariant,
+    },
+    text: { flex: 1 },
+    stackedLabel: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  })

@@ -1,0 +1,23 @@
+// Decides whether Event List offers to turn on notifications.
+import { useEffect, useState } from 'react'
+import { useServices, useSession } from '../../context/ServicesContext.js'
+import { usePushPermission } from '../../hooks/usePushPermission.js'
+
+/** The offer shows until the user answers the system's prompt, or dismisses the offer on this phone. */
+export function usePushPrompt() {
+  const { keyValueStorage, reportError } = useServices()
+  const storageKey = `pushPromptDismissed:${useSession().userId}`
+  const { permission, requestPermission } = usePushPermission()
+  const [isDismissed, setIsDismissed] = useState(true)
+
+  useEffect(() => {
+    keyValueStorage.getItem(storageKey).then((storedValue) => setIsDismissed(storedValue !== null), reportError)
+  }, [keyValueStorage, reportError, storageKey])
+
+  function dismiss() {
+    setIsDismissed(true)
+    keyValueStorage.setItem(storageKey, 'true').catch(reportError)
+  }
+
+  return { isVisible: permission === 'undetermined' && !isDismissed, accept: requestPermission, dismiss }
+}
