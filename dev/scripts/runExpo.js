@@ -1,13 +1,10 @@
 // Runs the Expo CLI in a workspace, without an Expo account, telemetry or internet access.
-import { join } from 'node:path'
 import { execa } from 'execa'
-
-const ROOT_DIRECTORY = join(import.meta.dirname, '../..')
 
 /** `options` are execa's. Unless `isLan` is set, Expo neither probes nor advertises on the local network. */
 export function runExpo(workspaceName, expoArguments, { isLan = false, env, ...options } = {}) {
   return execa('expo', expoArguments, {
-    cwd: join(ROOT_DIRECTORY, workspaceName),
+    cwd: new URL(`../../${workspaceName}`, import.meta.url),
     preferLocal: true,
     stdio: 'inherit',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: isLan ? '0' : '1', ...env },
