@@ -1,0 +1,30 @@
+// The text that `npm run dev` prints once everything is running.
+import { LOOPBACK_HOST, PORTS } from '../config.js'
+import { TEST_LOGINS } from '../seed/logins.js'
+
+function getPhoneLines(host) {
+  if (host === LOOPBACK_HOST) {
+    return [
+      '  iOS Simulator   Press i',
+      '  Phone           Install Expo Go and run `npm run dev:lan` instead (also for an Android emulator)',
+    ]
+  }
+  return [`  Phone           On this network, scan the QR code or open exp://${host}:${PORTS.preview} in Expo Go`]
+}
+
+export function formatDevInstructions(host) {
+  return [
+    '',
+    'Rigday is running. Ctrl-C stops it and discards its data.',
+    '',
+    `  Preview         http://localhost:${PORTS.preview} (a private window is a second device)`,
+    ...getPhoneLines(host),
+    '',
+    'Test logins',
+    '',
+    ...Object.values(TEST_LOGINS).map(
+      ({ email, password, displayName }) => `  ${email.padEnd(24)} ${password}   ${displayName}`,
+    ),
+    '',
+  ].join('\n')
+}
