@@ -1,4 +1,4 @@
-// Every item of each opened event, as `boards[eventId] = { items, isComplete }`. Vendors have no entry.
+// Every item of each open board, as `boards[eventId] = { items, isComplete }`. Vendors have no entry.
 import { createSlice, freeze, original } from '@reduxjs/toolkit'
 import { mergeItems } from './itemOrder.js'
 

@@ -1,7 +1,7 @@
-// The latest server result of each query, as `results[name][id] = { records, hasMore }`.
+// The latest server result of each open query, as `results[name][id] = { records, hasMore }`.
 import { createSlice, freeze } from '@reduxjs/toolkit'
 
-// `name` is a key of RESULT_DEFINITIONS. `id` is the id of the user, event or item that the result belongs to.
+// `name` is a key of QUERIES, or 'progress'. `id` is the id of the user, event or item that the result belongs to.
 const resultsSlice = createSlice({
   name: 'results',
   initialState: {},

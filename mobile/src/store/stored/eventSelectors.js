@@ -70,14 +70,13 @@ const selectItemProgress = createSelector([selectStoredItems], (items) => ({
   totalCount: items.length,
 }))
 
-/** Returns whether the store holds every item that the user can read, with an open read that keeps them current. */
-export function selectIsTrackingAllItems(state, eventId) {
-  if (selectItemSource(state, eventId) === 'assignedItems') return selectLoadedItems(state, eventId) !== undefined
-  return state.boards[eventId]?.isComplete === true && selectReadStatus(state, 'board', eventId) !== undefined
+/** Returns whether `selectStoredItems` holds every item that the user can read. */
+export function selectHasAllItems(state, eventId) {
+  return selectLoadedItems(state, eventId) !== undefined && state.boards[eventId]?.isComplete !== false
 }
 
-/** Returns `{ doneCount, totalCount }` from the items if they are tracked, otherwise the last server count or null. */
+/** Returns `{ doneCount, totalCount }` from the items if all are loaded, otherwise the last known counts or null. */
 export function selectEventProgress(state, eventId) {
-  if (selectIsTrackingAllItems(state, eventId)) return selectItemProgress(state, eventId)
+  if (selectHasAllItems(state, eventId)) return selectItemProgress(state, eventId)
   return selectRecords(state, 'progress', eventId)[0] ?? null
 }

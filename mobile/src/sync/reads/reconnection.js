@@ -1,0 +1,61 @@
+// Decides when to replace the database connection and when failed reads try again.
+import { selectAccountConnection, selectIsOnline } from '../../store/storedSelectors.js'
+import { reportUnexpectedError } from './readMonitor.js'
+import { combineStops, runWhile, watchStore } from './watchStore.js'
+
+const RECONNECT_INTERVAL_MS = 30_000
+// A reconnect bills every open query again, so a short visit to the camera or a picker keeps the connection.
+const MAX_BACKGROUND_MS = 60_000
+
+async function reconnect({ services, emitter }) {
+  await services.database.reconnect().catch((error) => reportUnexpectedError(services, error))
+  emitter.emit('retry')
+}
+
+/** Restarts every failed read now, on a new connection unless the current one works. */
+export async function retryReads(context) {
+  if (selectAccountConnection(context.store.getState()) === 'offline') await reconnect(context)
+  else context.emitter.emit('retry')
+}
+
+function reconnectOnNetworkChange(context) {
+  const initialConnection = context.store.getState().connection
+  return watchStore(
+    context.store,
+    (state) => state.connection,
+    (connection) => {
+      if (connection !== initialConnection && connection.isOnline) reconnect(context)
+    },
+  )
+}
+
+function reconnectOnForeground(context) {
+  const { appState, clock } = context.services
+  let leftAtMs = null
+
+  return appState.subscribe((isActive) => {
+    const backgroundMs = leftAtMs === null ? 0 : clock.getNowMs() - leftAtMs
+    leftAtMs = isActive ? null : clock.getNowMs()
+    if (!isActive) return
+    if (backgroundMs > MAX_BACKGROUND_MS) reconnect(context)
+    else retryReads(context)
+  })
+}
+
+/** The phone reports a network but the server does not answer, as behind a captive portal. */
+function reconnectWhileUnreachable(context) {
+  const selectIsUnreachable = (state) => selectIsOnline(state) && selectAccountConnection(state) === 'offline'
+  return runWhile(context.store, selectIsUnreachable, () => {
+    const timer = setInterval(() => reconnect(context), RECONNECT_INTERVAL_MS)
+    return () => clearInterval(timer)
+  })
+}
+
+/** Returns the stop function. */
+export function startReconnection(context) {
+  return combineStops(
+    reconnectOnNetworkChange(context),
+    reconnectOnForeground(context),
+    reconnectWhileUnreachable(context),
+  )
+}

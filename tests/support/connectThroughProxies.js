@@ -1,0 +1,46 @@
+// A Firebase app whose traffic to the emulators and the object store passes through proxies of its own.
+import { randomUUID } from 'node:crypto'
+import { deleteApp } from 'firebase/app'
+import { connectAuthEmulator } from 'firebase/auth'
+import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore'
+import { connectFunctionsEmulator } from 'firebase/functions'
+import { EMULATOR_FIREBASE_CONFIG } from '../../dev/app/connectToEmulators.js'
+import { LOOPBACK_HOST, PORTS } from '../../dev/config.js'
+import { initializeFirebase } from '../../mobile/src/services/firebase/createFirebaseServices.js'
+import { startLoopbackProxy } from './startLoopbackProxy.js'
+
+// Firestore logs every dropped connection, and tests drop them on purpose.
+setLogLevel('silent')
+
+export async function connectThroughProxies(persistence) {
+  const proxies = await Promise.all(
+    [PORTS.auth, PORTS.firestore, PORTS.functions, PORTS.objectStore].map((port) => startLoopbackProxy(port)),
+  )
+  const [authProxy, firestoreProxy, functionsProxy, objectStoreProxy] = proxies
+  const setMode = (mode) => proxies.forEach((proxy) => proxy.setMode(mode))
+
+  const firebase = initializeFirebase({ config: EMULATOR_FIREBASE_CONFIG, persistence, appName: randomUUID() })
+  connectAuthEmulator(firebase.auth, `http://${LOOPBACK_HOST}:${authProxy.port}`, { disableWarnings: true })
+  connectFirestoreEmulator(firebase.firestore, LOOPBACK_HOST, firestoreProxy.port)
+  connectFunctionsEmulator(firebase.functions, LOOPBACK_HOST, functionsProxy.port)
+
+  return {
+    firebase,
+    getProxiedObjectUrl: (url) => Object.assign(new URL(url), { port: objectStoreProxy.port }).href,
+    setRoundTripMs: (roundTripMs) => proxies.forEach((proxy) => proxy.setRoundTripMs(roundTripMs)),
+    setHanging: (isHanging) => setMode(isHanging ? 'hanging' : 'open'),
+
+    setConnected(isConnected) {
+      setMode(isConnected ? 'open' : 'refusing')
+      if (isConnected) return
+      // In Node the SDK uses gRPC, which answers a refusal with a backoff that the phone's transport does not have.
+      firestoreProxy.setMode('hanging')
+      proxies.forEach((proxy) => proxy.dropConnections())
+    },
+
+    async close() {
+      proxies.forEach((proxy) => proxy.close())
+      await deleteApp(firebase.app)
+    },
+  }
+}
