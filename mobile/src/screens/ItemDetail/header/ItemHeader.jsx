@@ -1,0 +1,61 @@
+// Everything above the tabs: the top bar, notices about unsent work and, unless compact, the item's summary.
+import { useState } from 'react'
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { useSelector } from 'react-redux'
+import { STATUS_APPEARANCE } from '../../../constants/statuses.js'
+import { formColumn, spacing } from '../../../constants/theme.js'
+import { useAnnouncement } from '../../../hooks/useAnnouncement.js'
+import { useKeyboardVisible } from '../../../hooks/useKeyboardVisible.js'
+import { useItemContext } from '../ItemContext.js'
+import ItemNotices from './ItemNotices.jsx'
+import ItemSummary from './ItemSummary.jsx'
+import ItemTopBar from './ItemTopBar.jsx'
+import { selectUnsentSummary } from './unsentSummary.js'
+
+const MIN_WINDOW_HEIGHT_FOR_SUMMARY = 700
+
+export default function ItemHeader() {
+  const { item } = useItemContext()
+  const { height, fontScale } = useWindowDimensions()
+  const isKeyboardVisible = useKeyboardVisible()
+  const { failedItemActions, failedRecordCount, hasPendingItemAction } = useSelector((state) =>
+    selectUnsentSummary(state, item.id),
+  )
+  const [isExpandedByUser, setIsExpandedByUser] = useState(null)
+  useAnnouncement(`Status: ${STATUS_APPEARANCE[item.status].label}`)
+
+  const hasRoomForSummary = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_SUMMARY && failedItemActions.length === 0
+  const isExpanded = !isKeyboardVisible && (isExpandedByUser ?? hasRoomForSummary)
+
+  function toggleSummary() {
+    Keyboard.dismiss()
+    setIsExpandedByUser(!isExpanded)
+  }
+
+  return (
+    <>
+      <ItemTopBar
+        isExpanded={isExpanded}
+        hasToggleButton={!isExpanded || !hasRoomForSummary}
+        onToggle={toggleSummary}
+      />
+      {!isKeyboardVisible && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          style={styles.region}
+          contentContainerStyle={styles.content}
+        >
+          <ItemNotices failedItemActions={failedItemActions} failedRecordCount={failedRecordCount} />
+          {isExpanded && <ItemSummary isPending={hasPendingItemAction} />}
+        </ScrollView>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  // The region scrolls past this height, so that no content squeezes out the tabs.
+  region: { flexGrow: 0, maxHeight: '48%' },
+  content: { ...formColumn, gap: spacing.sm, paddingHorizontal: spacing.lg },
+})
