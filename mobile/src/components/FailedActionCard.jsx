@@ -7,6 +7,7 @@ import { useSession } from '../context/ServicesContext.js'
 import { useDiscardAction } from '../hooks/useDiscardAction.js'
 import { useExclusiveTask } from '../hooks/useExclusiveTask.js'
 import { useNow } from '../hooks/useNow.js'
+import { usePostNote } from '../hooks/usePostNote.js'
 import { selectEvent, selectStoredItem } from '../store/storedSelectors.js'
 import { describeAction } from '../utils/describeAction.js'
 import { describeFailure } from '../utils/describeFailure.js'
@@ -23,15 +24,21 @@ export default function FailedActionCard({ action, isOnItemScreen = false }) {
   const navigation = useNavigation()
   const { queue } = useSession()
   const discardAction = useDiscardAction()
+  const postNote = usePostNote()
   const { runTask } = useExclusiveTask()
   const nowMs = useNow()
   const timeZone = useSelector((state) => selectEvent(state, eventId)?.timeZone)
-  const itemStatus = useSelector((state) => selectStoredItem(state, eventId, itemId)?.status)
+  const storedItem = useSelector((state) => selectStoredItem(state, eventId, itemId))
 
   const { text } = describeAction(action)
-  const { message, tone, explanation, remedy } = describeFailure(action, { itemStatus, timeZone, nowMs })
+  const { message, tone, explanation, remedy } = describeFailure(action, { storedItem, timeZone, nowMs })
   const itemLinkProps = itemId &&
     !isOnItemScreen && { subtitle: itemTitle, onPress: () => navigation.navigate('ItemDetail', { eventId, itemId }) }
+
+  async function addPhotoToFiles() {
+    if (text) await postNote({ eventId, itemId, note: text })
+    await queue.addConflictPhotoToFiles(id)
+  }
 
   return (
     <Card style={styles.card}>
@@ -63,7 +70,7 @@ export default function FailedActionCard({ action, isOnItemScreen = false }) {
           <Button
             isCompact
             label="Add photo to Files"
-            onPress={() => runTask(() => queue.addConflictPhotoToFiles(id))}
+            onPress={() => runTask(addPhotoToFiles)}
             style={styles.wideButton}
           />
         )}

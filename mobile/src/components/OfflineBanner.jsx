@@ -1,9 +1,13 @@
-// Says that the user's events and notifications come from the phone, while the server is unreachable.
+// Says that what is on screen comes from the phone, while the server is unreachable.
 import { useSelector } from 'react-redux'
-import { selectAccountConnection } from '../store/storedSelectors.js'
+import { selectAccountConnection, selectBoardConnection } from '../store/storedSelectors.js'
 import Banner from './Banner.jsx'
 
-export default function OfflineBanner({ style }) {
-  const isOffline = useSelector(selectAccountConnection) === 'offline'
-  return isOffline && <Banner icon="wifi-off" message="Offline – showing saved data" style={style} />
+/** Follows the board of `eventId` when given, otherwise the user's events and notifications. */
+export default function OfflineBanner({ eventId, style }) {
+  const connection = useSelector((state) =>
+    eventId ? selectBoardConnection(state, eventId) : selectAccountConnection(state),
+  )
+
+  return connection === 'offline' && <Banner icon="wifi-off" message="Offline – showing saved data" style={style} />
 }

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native'
 import { useServices } from '../context/ServicesContext.js'
 import { getErrorMessage } from '../utils/errorMessages.js'
 
-/** `submit` validates against `schema`, then calls `onSubmit(values)`. A rejection becomes `errorMessage`. */
+/** `submit` validates against `schema`, then calls `onSubmit(values, { setError })`. A rejection becomes `errorMessage`. */
 export function useCredentialsForm({ schema, defaultValues, onSubmit }) {
   const { reportError } = useServices()
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
@@ -16,7 +16,7 @@ export function useCredentialsForm({ schema, defaultValues, onSubmit }) {
   async function submitValues(values) {
     Keyboard.dismiss()
     try {
-      await onSubmit(values)
+      await onSubmit(values, { setError })
     } catch (error) {
       if (!error.reason || error.reason === 'unknown') reportError(error)
       setError('root', { message: getErrorMessage(error) })

@@ -28,7 +28,7 @@ export default function PreviewStep({ item, draft, blocker, onNoteChange, onReta
       <CompletionHeader itemTitle={item?.title ?? draft.itemTitle}>
         {isItemOpen && <IconButton icon="trash-2" label="Discard" onPress={discardDraft} />}
       </CompletionHeader>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
         <PhotoPreview file={file} isCollapsible={isKeyboardVisible} />
         {!isKeyboardVisible && blocker && <BlockerNotice blocker={blocker} item={item} draft={draft} />}
         {!isKeyboardVisible && !blocker && item && <UntickedBanner item={item} />}

@@ -39,6 +39,7 @@ export default function Viewfinder({ item, isSaving, onCapture, onPickFromLibrar
         <CameraView
           ref={cameraRef}
           facing="back"
+          responsiveOrientationWhenOrientationLocked
           enableTorch={isTorchOn}
           onCameraReady={() => setIsCameraReady(true)}
           onMountError={onMountError}

@@ -2,14 +2,16 @@
 import { useNavigation } from '@react-navigation/native'
 import { useServices, useSession } from '../../context/ServicesContext.js'
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js'
+import { usePostNote } from '../../hooks/usePostNote.js'
 import { getCompletionDraftKey } from '../../store/photoDrafts.js'
 import { confirmDiscard } from '../../utils/confirmDiscard.js'
 
 export function useDraftActions({ eventId, itemId, baseVersion, note, file }) {
   const navigation = useNavigation()
-  const { createId, dialogs } = useServices()
+  const { dialogs } = useServices()
   const { attachments, drafts, queue } = useSession()
   const { runTask } = useExclusiveTask()
+  const postNote = usePostNote()
   const text = note.trim()
 
   // The screen closes first: without a draft it would start the camera again.
@@ -25,13 +27,7 @@ export function useDraftActions({ eventId, itemId, baseVersion, note, file }) {
 
   async function attachToItem() {
     if (file) await queue.enqueueAction({ kind: 'addFile', eventId, itemId, payload: { file } })
-    if (text)
-      await queue.enqueueAction({
-        kind: 'addComment',
-        eventId,
-        itemId,
-        payload: { commentId: createId(), body: text, mentionIds: [] },
-      })
+    if (text) await postNote({ eventId, itemId, note })
     await closeDraft()
   }
 

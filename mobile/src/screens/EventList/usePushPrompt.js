@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { useServices, useSession } from '../../context/ServicesContext.js'
 import { usePushPermission } from '../../hooks/usePushPermission.js'
 
-/** The offer shows until the user answers the system's prompt, or dismisses the offer on this phone. */
+/** The offer shows once per user and phone, and only while the system can still ask. */
 export function usePushPrompt() {
   const { keyValueStorage, reportError } = useServices()
   const storageKey = `pushPromptDismissed:${useSession().userId}`
@@ -19,5 +19,11 @@ export function usePushPrompt() {
     keyValueStorage.setItem(storageKey, 'true').catch(reportError)
   }
 
-  return { isVisible: permission === 'undetermined' && !isDismissed, accept: requestPermission, dismiss }
+  // Android reports 'undetermined' again after a first refusal, so accepting also dismisses.
+  function accept() {
+    dismiss()
+    return requestPermission()
+  }
+
+  return { isVisible: permission === 'undetermined' && !isDismissed, accept, dismiss }
 }

@@ -15,12 +15,13 @@ export default function FirstLoginScreen() {
   const isKeyboardVisible = useKeyboardVisible()
   const [needsCurrentPassword, setNeedsCurrentPassword] = useState(false)
 
-  async function changePassword({ newPassword, currentPassword }) {
+  async function changePassword({ newPassword, currentPassword }, { setError }) {
     try {
       await client.changePassword(needsCurrentPassword ? { newPassword, currentPassword } : { newPassword })
     } catch (error) {
       if (error.reason === 'recent_login_required') setNeedsCurrentPassword(true)
-      throw error
+      if (error.reason !== 'invalid_credentials') throw error
+      setError('currentPassword', { message: 'That is not your current password.' })
     }
   }
 

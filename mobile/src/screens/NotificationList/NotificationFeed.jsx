@@ -53,7 +53,6 @@ export default function NotificationFeed({ hasMore }) {
   }
   return (
     <SectionedList
-      accessibilityLabel="Notification list"
       sections={sections}
       renderRecord={renderNotification}
       onEndReached={() => hasMore && session.loadMoreNotifications()}

@@ -1,0 +1,17 @@
+// Puts a signed-in device in the state where some data has been neither saved nor received.
+import { PORTS } from '../../../dev/config.js'
+import { expect } from '@playwright/test'
+import { restartApp } from './deviceActions.js'
+
+/** Restarts the app without the saved values whose key contains `keyPart`, and with Firestore never answering. */
+export async function restartWithoutSavedData(page, keyPart) {
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).toContain('profile')
+  await page.addInitScript((part) => {
+    for (const key of Object.keys(localStorage)) if (key.includes(part)) localStorage.removeItem(key)
+  }, keyPart)
+  await page.route(
+    (url) => Number(url.port) === PORTS.firestore,
+    () => {},
+  )
+  await restartApp(page)
+}
