@@ -1,7 +1,7 @@
 // What the screens show: stored server state plus the queue. A record keeps its identity until it or its actions change.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { mergeItems } from './itemOrder.js'
-import { applyActions, getOptimisticItem, getOptimisticRecord, getOptimisticRecords } from './optimisticRecords.js'
+import { applyActions, getOptimisticItem, getOptimisticRecords } from './optimisticRecords.js'
 import { filterByCollection, groupByItemId, isRefused } from './queuedActions.js'
 import { getStableArray } from './queueSelectors.js'
 import { selectConfirmedActions, selectQueuedActions } from './queueSlice.js'
@@ -99,21 +99,22 @@ export const selectChecklist = createSectionSelector('checklist')
 export const selectComments = createSectionSelector('comments')
 export const selectFiles = createSectionSelector('files')
 
-export function selectProfile(state) {
-  const storedProfile = selectStoredProfile(state)
-  return storedProfile && getOptimisticRecord(storedProfile, ...selectCollectionActions(state, null, 'profile'))
+/** Owner writes are independent of each other, so a refused one hides only its own effect. */
+function selectOwnerWrites(state, collection) {
+  return getStableArray(...selectCollectionActions(state, null, collection).filter((action) => !isRefused(action)))
 }
 
-function selectReadFlagActions(state) {
-  return selectCollectionActions(state, null, 'notifications')
-}
+export const selectProfile = createSelector(
+  [selectStoredProfile, (state) => selectOwnerWrites(state, 'profile')],
+  (storedProfile, actions) => storedProfile && applyActions(storedProfile, actions),
+)
 
-function isMarkedRead(notification, readFlagActions) {
-  return readFlagActions.some((action) => {
-    if (isRefused(action)) return false
-    if (action.kind === 'markNotificationRead') return notification.id === action.payload.notificationId
-    return notification.createdAt <= action.payload.latestCreatedAt
-  })
+const selectReadFlagActions = (state) => selectOwnerWrites(state, 'notifications')
+
+function isMarkedRead({ id, createdAt }, readFlagActions) {
+  return readFlagActions.some(({ kind, payload }) =>
+    kind === 'markNotificationRead' ? id === payload.notificationId : createdAt <= payload.latestCreatedAt,
+  )
 }
 
 const copyAsRead = weakMapMemoize((notification) => ({ ...notification, read: true }))

@@ -36,8 +36,8 @@ export function createWritePath({ services, store, userId, installationId, refre
       await removeOrphanedFiles().catch(context.reportError)
       if (stopSignal.aborted) return
 
-      startSending()
-      watchUnsentReminder(context)
+      stopSignal.addEventListener('abort', startSending())
+      stopSignal.addEventListener('abort', watchUnsentReminder(context))
     },
 
     /** After this call nothing is sent, stored, deleted or dispatched. Stored data stays for the user's next session. */

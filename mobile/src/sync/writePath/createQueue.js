@@ -8,6 +8,7 @@ import {
   selectStoredNotifications,
   selectStoredUnreadNotifications,
 } from '../../store/storedSelectors.js'
+import { combineStops, runWhile } from '../reads/watchStore.js'
 import { createActionRepository } from './createActionRepository.js'
 import {
   convertCompletionToFile,
@@ -58,19 +59,13 @@ export function createQueue(context, attachments) {
       .catch(reportError)
   }
 
-  function watchConnectivity() {
-    store.watch(selectIsOnline, (isOnline) => isOnline && sendImmediately())
-    stopSignal.addEventListener(
-      'abort',
-      services.appState.subscribe((isActive) => isActive && sendImmediately()),
+  /** Behind a captive portal the phone reports a network throughout, and only the listeners notice the reconnect. */
+  function watchReconnects() {
+    const sendWhenEnded = (selectIsOffline) => runWhile(store, selectIsOffline, () => sendImmediately)
+    return combineStops(
+      sendWhenEnded((state) => !selectIsOnline(state)),
+      sendWhenEnded((state) => selectAccountConnection(state) === 'offline'),
     )
-
-    // Behind a captive portal the phone reports a network throughout, and only the listeners notice the reconnect.
-    let hasBeenOffline = false
-    store.watch(selectAccountConnection, (connection) => {
-      hasBeenOffline ||= connection === 'offline'
-      if (connection === 'live' && hasBeenOffline) sendImmediately()
-    })
   }
 
   async function enqueueAction({ kind, eventId, itemId, payload, baseVersion }) {
@@ -114,11 +109,15 @@ export function createQueue(context, attachments) {
       await repository.loadActions()
       await repository.replaceActions(requeueNetworkFailures)
     },
+    /** Returns the stop function. */
     startSending() {
-      startScheduler(context, { onReply: confirmAction, onError: recordFailedAttempt })
-      watchConnectivity()
-      watchCreatedRecords(context, confirmAction)
-      watchConfirmedActions(context)
+      return combineStops(
+        startScheduler(context, { onReply: confirmAction, onError: recordFailedAttempt }),
+        watchReconnects(),
+        services.appState.subscribe((isActive) => isActive && sendImmediately()),
+        watchCreatedRecords(context, confirmAction),
+        watchConfirmedActions(context),
+      )
     },
   }
 }

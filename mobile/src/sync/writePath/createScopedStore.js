@@ -1,6 +1,6 @@
 // The store as one session's write path sees it, so that work that outlives the session never touches the next user's.
 
-/** Once `stopSignal` is aborted, `getState` returns the last state, `dispatch` does nothing and no listener runs. */
+/** Once `stopSignal` is aborted, `getState` returns the session's last state and `dispatch` does nothing. */
 export function createScopedStore(store, stopSignal) {
   let finalState
   stopSignal.addEventListener('abort', () => {
@@ -14,15 +14,6 @@ export function createScopedStore(store, stopSignal) {
       if (!stopSignal.aborted) store.dispatch(action)
     },
 
-    /** Calls `listener(value)` whenever the result of `selectValue` changes. */
-    watch(selectValue, listener) {
-      let value = selectValue(store.getState())
-      const unsubscribe = store.subscribe(() => {
-        const previousValue = value
-        value = selectValue(store.getState())
-        if (value !== previousValue && !stopSignal.aborted) listener(value)
-      })
-      stopSignal.addEventListener('abort', unsubscribe)
-    },
+    subscribe: store.subscribe,
   }
 }

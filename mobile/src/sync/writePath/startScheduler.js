@@ -1,6 +1,7 @@
 // Starts an attempt for each action that is unblocked and due, within the concurrency limits.
 import { selectQueuedAction, selectQueuedActions } from '../../store/queueSlice.js'
 import { selectIsOnline } from '../../store/storedSelectors.js'
+import { combineStops, watchStore } from '../reads/watchStore.js'
 import { createTransport } from './createTransport.js'
 import { getRemainingDelayMs } from './retryPolicy.js'
 import { getUnblockedActions } from './sendOrder.js'
@@ -9,7 +10,7 @@ const MAX_REQUEST_COUNT = 20
 // The transactions of one item contend for its document, so more of them at once only cause aborts.
 const MAX_REQUEST_COUNT_PER_ITEM = 3
 
-/** Awaits `onReply(action, reply)` or `onError(action, error)` after each attempt that was not aborted. */
+/** Awaits `onReply(action, reply)` or `onError(action, error)` unless an attempt is aborted. Returns the stop function. */
 export function startScheduler(context, { onReply, onError }) {
   const { services, store, stopSignal, reportError } = context
   const transport = createTransport(context)
@@ -55,17 +56,22 @@ export function startScheduler(context, { onReply, onError }) {
     runAttempt(attempt).catch(reportError)
   }
 
-  function scheduleAttempts() {
+  function abortAttempts() {
     clearTimeout(retryTimer)
+    for (const { controller } of attemptsByActionId.values()) controller.abort()
+  }
+
+  function scheduleAttempts() {
     const state = store.getState()
-    const attempts = [...attemptsByActionId.values()]
     if (stopSignal.aborted || !selectIsOnline(state)) {
-      for (const { controller } of attempts) controller.abort()
+      abortAttempts()
       return
     }
 
     // A discarded action's upload is cancelled. Its request cannot be, so it blocks its record until it settles.
-    const removedAttempts = attempts.filter(({ action }) => !selectQueuedAction(state, action.id))
+    const removedAttempts = [...attemptsByActionId.values()].filter(
+      ({ action }) => !selectQueuedAction(state, action.id),
+    )
     for (const { isUpload, controller } of removedAttempts) if (isUpload) controller.abort()
     const actions = [...removedAttempts.map(({ action }) => action), ...selectQueuedActions(state)]
 
@@ -77,11 +83,13 @@ export function startScheduler(context, { onReply, onError }) {
       if (delayMs > 0) nextDelayMs = Math.min(nextDelayMs, delayMs)
       else if (hasCapacityFor(action)) startAttempt(action)
     }
+    clearTimeout(retryTimer)
     if (nextDelayMs < Infinity) retryTimer = setTimeout(scheduleAttempts, nextDelayMs)
   }
 
-  store.watch(selectQueuedActions, scheduleAttempts)
-  store.watch(selectIsOnline, scheduleAttempts)
-  stopSignal.addEventListener('abort', scheduleAttempts)
-  scheduleAttempts()
+  return combineStops(
+    watchStore(store, selectQueuedActions, scheduleAttempts),
+    watchStore(store, selectIsOnline, scheduleAttempts),
+    abortAttempts,
+  )
 }

@@ -11,6 +11,8 @@ import {
 import { getStableArray } from '../../store/queueSelectors.js'
 import { confirmedActionsRemoved, selectConfirmedActions, selectQueuedActions } from '../../store/queueSlice.js'
 import { selectAccountConnection, selectStoredItem, selectStoredRecords } from '../../store/storedSelectors.js'
+import { reportUnexpectedError } from '../reads/readMonitor.js'
+import { combineStops, watchStore } from '../reads/watchStore.js'
 
 const SNAPSHOT_TIMEOUT_MS = 3000
 
@@ -36,7 +38,7 @@ export function watchCreatedRecords({ store, reportError }, confirmAction) {
   }
 
   const handledActionIds = new Set()
-  store.watch(selectStoredCreations, (actions) => {
+  return watchStore(store, selectStoredCreations, (actions) => {
     for (const action of actions) {
       if (handledActionIds.has(action.id)) continue
       handledActionIds.add(action.id)
@@ -56,7 +58,7 @@ function isNeededForCounts(state, action) {
  * Removes confirmed actions once stored data includes them. If no listener delivers a record within
  * SNAPSHOT_TIMEOUT_MS, because its screen is closed or it was deleted, one read of the server does.
  */
-export function watchConfirmedActions({ store, stopSignal, refreshItem, reportError }) {
+export function watchConfirmedActions({ services, store, stopSignal, refreshItem }) {
   let timer = null
 
   async function removeItemActions(actions) {
@@ -73,17 +75,14 @@ export function watchConfirmedActions({ store, stopSignal, refreshItem, reportEr
     store.dispatch(confirmedActionsRemoved(actions.map(({ id }) => id)))
   }
 
+  // Concurrent reads share one load of the board. After a failed read, the actions stay for the next run.
   async function removeActions(confirmedActions) {
-    const removableActions = confirmedActions.filter((action) => !isNeededForCounts(store.getState(), action))
-    for (const actions of groupByItemId(removableActions).values()) {
-      if (stopSignal.aborted || selectAccountConnection(store.getState()) !== 'live') return
-      try {
-        await removeItemActions(actions)
-      } catch (error) {
-        // The actions stay for the next run.
-        if (error.reason !== 'network') reportError(error)
-      }
-    }
+    const state = store.getState()
+    if (selectAccountConnection(state) !== 'live') return
+
+    const actionsByItemId = groupByItemId(confirmedActions.filter((action) => !isNeededForCounts(state, action)))
+    const removals = [...actionsByItemId.values()].map(removeItemActions)
+    await Promise.all(removals.map((removal) => removal.catch((error) => reportUnexpectedError(services, error))))
   }
 
   function scheduleRemoval() {
@@ -96,6 +95,5 @@ export function watchConfirmedActions({ store, stopSignal, refreshItem, reportEr
     }, SNAPSHOT_TIMEOUT_MS)
   }
 
-  store.watch(selectConfirmedActions, scheduleRemoval)
-  stopSignal.addEventListener('abort', () => clearTimeout(timer))
+  return combineStops(watchStore(store, selectConfirmedActions, scheduleRemoval), () => clearTimeout(timer))
 }

@@ -1,6 +1,7 @@
 // Schedules a local notification while the app is in the background with unsent changes.
 import pLimit from 'p-limit'
 import { selectUnsentActions } from '../../store/queueSelectors.js'
+import { combineStops, watchStore } from '../reads/watchStore.js'
 
 const REMINDER = {
   title: 'Your changes have not been sent',
@@ -10,7 +11,8 @@ const REMINDER = {
 
 const selectHasUnsentActions = (state) => selectUnsentActions(state).length > 0
 
-export function watchUnsentReminder({ services: { appState, push }, store, userId, stopSignal, reportError }) {
+/** Returns the stop function, which leaves a scheduled reminder in place. */
+export function watchUnsentReminder({ services: { appState, push }, store, userId, reportError }) {
   const runSerially = pLimit(1)
   const scheduleReminder = () => push.scheduleReminder({ ...REMINDER, data: { type: 'unsent_changes', userId } })
   const cancelReminder = () => push.cancelReminder()
@@ -24,12 +26,12 @@ export function watchUnsentReminder({ services: { appState, push }, store, userI
     runSerially(isNeeded ? scheduleReminder : cancelReminder).catch(reportError)
   }
 
-  // A reminder of the previous launch may still be scheduled.
-  runSerially(cancelReminder).catch(reportError)
-  store.watch(selectHasUnsentActions, updateReminder)
-  const unsubscribe = appState.subscribe((nextIsActive) => {
+  function setActive(nextIsActive) {
     isActive = nextIsActive
     updateReminder()
-  })
-  stopSignal.addEventListener('abort', unsubscribe)
+  }
+
+  // A reminder of the previous launch may still be scheduled.
+  runSerially(cancelReminder).catch(reportError)
+  return combineStops(watchStore(store, selectHasUnsentActions, updateReminder), appState.subscribe(setActive))
 }
