@@ -1,7 +1,7 @@
 // Holds the one snackbar that is visible above every screen.
 import { useCallback, useMemo, useState } from 'react'
 import Snackbar from '../components/Snackbar.jsx'
-import { getErrorMessage } from '../utils/errorMessages.js'
+import { getErrorMessage, isUnexpectedError } from '../utils/errorMessages.js'
 import { useServices, useSession } from './ServicesContext.js'
 import { SnackbarContext } from './SnackbarContext.js'
 
@@ -17,7 +17,7 @@ export default function SnackbarProvider({ children }) {
     }
     function showError(error) {
       if (error.reason === 'cancelled') return
-      if (!error.reason || error.reason === 'unknown') reportError(error)
+      if (isUnexpectedError(error)) reportError(error)
       showSnackbar({ message: getErrorMessage(error) })
     }
     return { showSnackbar, showError }

@@ -35,6 +35,11 @@ const MESSAGES = {
 
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.'
 
+/** Returns whether `error` has no known reason, which points to a defect worth reporting. */
+export function isUnexpectedError(error) {
+  return !error.reason || error.reason === 'unknown'
+}
+
 /** Returns the user text for an AppError or a queued action's `failure`. */
 export function getErrorMessage({ reason, details = {} }) {
   switch (reason) {
