@@ -22,9 +22,13 @@ export function selectItemSource(state, eventId) {
 
 function selectLoadedItems(state, eventId) {
   if (!selectCurrentMember(state, eventId)) return undefined
-  return selectItemSource(state, eventId) === 'board'
-    ? state.boards[eventId]?.items
-    : selectResult(state, 'assignedItems', eventId)?.records
+  const assignedItems = selectResult(state, 'assignedItems', eventId)?.records
+  if (selectItemSource(state, eventId) === 'assignedItems') return assignedItems
+  if (state.boards[eventId]) return state.boards[eventId].items
+
+  // The user's own items are prefetched, so they can stand in for a board that was never saved.
+  const isBoardUnavailable = selectPendingLoadState(state, 'board', eventId) === 'unavailable'
+  return isBoardUnavailable && assignedItems?.length > 0 ? assignedItems : undefined
 }
 
 /** Returns the items that the user can read, in card order. */
@@ -72,7 +76,8 @@ const selectItemProgress = createSelector([selectStoredItems], (items) => ({
 
 /** Returns whether `selectStoredItems` holds every item that the user can read. */
 export function selectHasAllItems(state, eventId) {
-  return selectLoadedItems(state, eventId) !== undefined && state.boards[eventId]?.isComplete !== false
+  if (selectItemSource(state, eventId) === 'assignedItems') return selectLoadedItems(state, eventId) !== undefined
+  return selectCurrentMember(state, eventId) !== undefined && state.boards[eventId]?.isComplete === true
 }
 
 /** Returns `{ doneCount, totalCount }` from the items if all are loaded, otherwise the last known counts or null. */

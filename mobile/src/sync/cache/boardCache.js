@@ -11,7 +11,7 @@ const MAX_JOURNAL_LENGTH = 200
 export function createBoardCache({ cache, services }, eventId) {
   const [snapshotAddress, journalAddress] = BOARD_CACHE_NAMES.map((name) => ({ name, eventId }))
   let snapshotId = null
-  // Maps an item id to the item, or to null if it was deleted.
+  // The items that changed after the snapshot, by id.
   let journal = new Map()
 
   async function load() {
@@ -22,10 +22,8 @@ export function createBoardCache({ cache, services }, eventId) {
     const savedJournal = await cache.read(journalAddress)
     if (savedJournal?.snapshotId !== snapshotId) return { items: snapshot.records, lastSyncAt: snapshot.lastSyncAt }
 
-    journal = new Map(savedJournal.records)
-    const changedItems = [...journal.values()].filter(Boolean)
-    const removedIds = [...journal.keys()].filter((itemId) => journal.get(itemId) === null)
-    return { items: mergeItems(snapshot.records, changedItems, removedIds), lastSyncAt: savedJournal.lastSyncAt }
+    journal = new Map(savedJournal.records.map((item) => [item.id, item]))
+    return { items: mergeItems(snapshot.records, savedJournal.records), lastSyncAt: savedJournal.lastSyncAt }
   }
 
   function saveSnapshot({ items, lastSyncAt }) {
@@ -36,14 +34,14 @@ export function createBoardCache({ cache, services }, eventId) {
   }
 
   function saveJournal(lastSyncAt) {
-    return cache.write(journalAddress, { snapshotId, lastSyncAt, records: [...journal] })
+    return cache.write(journalAddress, { snapshotId, lastSyncAt, records: [...journal.values()] })
   }
 
-  /** `board` already includes the changes. */
+  /** `board` already includes the changes. A deletion replaces the snapshot, so the item's text leaves the phone. */
   function saveChanges(board, { changedItems, removedIds }) {
     for (const item of changedItems) journal.set(item.id, item)
-    for (const itemId of removedIds) journal.set(itemId, null)
-    return journal.size > MAX_JOURNAL_LENGTH ? saveSnapshot(board) : saveJournal(board.lastSyncAt)
+    const needsSnapshot = removedIds.length > 0 || journal.size > MAX_JOURNAL_LENGTH
+    return needsSnapshot ? saveSnapshot(board) : saveJournal(board.lastSyncAt)
   }
 
   return { load, saveSnapshot, saveChanges }

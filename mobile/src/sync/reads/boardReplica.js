@@ -12,6 +12,13 @@ export function createBoardReplica(context, eventId) {
 
   const getBoard = () => store.getState().boards[eventId]
 
+  /** Each new subscription delivers its tombstones again, after their items are gone. */
+  function findStoredIds(tombstones) {
+    if (tombstones.length === 0) return []
+    const storedIds = new Set(getBoard().items.map(({ id }) => id))
+    return tombstones.map(({ id }) => id).filter((id) => storedIds.has(id))
+  }
+
   return {
     /** Returns the server time up to which the copy has every change, or null before the first fetch has finished. */
     getLastSyncAt: () => lastSyncAt,
@@ -37,8 +44,8 @@ export function createBoardReplica(context, eventId) {
     },
 
     applyChanges({ records = [], tombstones = [], syncedAt = lastSyncAt }) {
-      const changes = { changedItems: records.map(normalizeItem), removedIds: tombstones.map(({ id }) => id) }
-      const hasChanges = records.length + tombstones.length > 0
+      const changes = { changedItems: records.map(normalizeItem), removedIds: findStoredIds(tombstones) }
+      const hasChanges = changes.changedItems.length + changes.removedIds.length > 0
       if (!hasChanges && syncedAt === lastSyncAt) return
 
       lastSyncAt = syncedAt

@@ -19,15 +19,14 @@ export function openSections(context, { eventId, itemId }, sections) {
 
 /** An unsent quick item has nothing to read, so its sections are ready and empty until a read takes them over. */
 function showEmptySectionsWhileUnsent({ store }, { eventId, itemId }) {
-  function removeUnreadSections() {
-    for (const name of ITEM_SECTIONS) {
-      if (!selectReadStatus(store.getState(), name, itemId)) store.dispatch(resultRemoved({ name, id: itemId }))
-    }
+  function removeEmptySections() {
+    if (selectStoredItem(store.getState(), eventId, itemId)) return
+    for (const name of ITEM_SECTIONS) store.dispatch(resultRemoved({ name, id: itemId }))
   }
 
   function addEmptySections() {
     for (const name of ITEM_SECTIONS) store.dispatch(resultReceived({ name, id: itemId, records: [] }))
-    return removeUnreadSections
+    return removeEmptySections
   }
 
   const selectIsUnsent = (state) => !selectStoredItem(state, eventId, itemId) && selectItem(state, eventId, itemId)
