@@ -1,5 +1,6 @@
 // A sheet over the current screen, open for as long as it is mounted.
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useEffect } from 'react'
+import { Animated, Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useIsFocused } from '@react-navigation/native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { formColumn, maxFontScales, radii, sizes, spacing } from '../constants/theme.js'
@@ -18,6 +19,11 @@ export default function BottomSheet({ title, headerAction, footer, hasOwnList = 
   const paddingBottom = useBottomPadding()
   const isScreenFocused = useIsFocused()
   const { progress, translateY, panHandlers, dismiss } = useSheetMotion(onClose)
+
+  useEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    if (Keyboard.isVisible()) Keyboard.dismiss()
+  }, [])
 
   return (
     <Modal

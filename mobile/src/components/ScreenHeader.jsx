@@ -1,7 +1,7 @@
 // The top bar of a screen: back button, title, subtitle and actions.
-import { StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { useNavigation } from '@react-navigation/native'
-import { formColumn, maxFontScales, spacing } from '../constants/theme.js'
+import { formColumn, maxFontScales, sizes, spacing } from '../constants/theme.js'
 import AppText from './AppText.jsx'
 import IconButton from './IconButton.jsx'
 
@@ -12,9 +12,11 @@ export default function ScreenHeader({
   subtitleLineCount = 1,
   isModal = false,
   isFullWidth = false,
+  onTitlePress,
   children,
 }) {
   const navigation = useNavigation()
+  const TitleContainer = onTitlePress ? Pressable : View
 
   return (
     <View style={[styles.header, !isFullWidth && formColumn]}>
@@ -23,7 +25,7 @@ export default function ScreenHeader({
         label={isModal ? 'Close' : 'Back'}
         onPress={navigation.goBack}
       />
-      <View style={styles.titles}>
+      <TitleContainer accessible={false} onPress={onTitlePress} style={styles.titles}>
         {title ? (
           <AppText
             variant="heading"
@@ -44,7 +46,7 @@ export default function ScreenHeader({
             {subtitle}
           </AppText>
         ) : null}
-      </View>
+      </TitleContainer>
       {children}
     </View>
   )
@@ -58,5 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 })

@@ -1,9 +1,8 @@
-// A short message above the bottom bar, with at most one action.
+// A short message with at most one action.
 import { useEffect } from 'react'
-import { Animated, KeyboardAvoidingView, StyleSheet } from 'react-native'
-import { formColumn, radii, sizes, spacing } from '../constants/theme.js'
+import { Animated, StyleSheet } from 'react-native'
+import { radii, spacing } from '../constants/theme.js'
 import { useAnnouncement } from '../hooks/useAnnouncement.js'
-import { useBottomPadding } from '../hooks/useBottomPadding.js'
 import { useEntranceAnimation } from '../hooks/useEntranceAnimation.js'
 import { useStyles } from '../hooks/useStyles.js'
 import AppText from './AppText.jsx'
@@ -15,7 +14,6 @@ const ACTION_DURATION_MS = 8000
 export default function Snackbar({ message, actionLabel, onAction, onDismiss }) {
   const styles = useStyles(createStyles)
   const progress = useEntranceAnimation()
-  const marginBottom = useBottomPadding() + sizes.primaryButton + spacing.xl
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.lg, 0] })
   useAnnouncement(message)
 
@@ -30,34 +28,26 @@ export default function Snackbar({ message, actionLabel, onAction, onDismiss }) 
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.frame]}>
-      <Animated.View
-        style={[
-          styles.snackbar,
-          !actionLabel && styles.passive,
-          { marginBottom, opacity: progress, transform: [{ translateY }] },
-        ]}
-      >
-        <AppText variant="captionStrong" color="onInverse" accessibilityRole="alert" style={styles.message}>
-          {message}
-        </AppText>
-        {actionLabel && (
-          <PressableScale accessibilityLabel={actionLabel} onPress={runAction} style={styles.action}>
-            <AppText variant="button" color="inverseAccent">
-              {actionLabel}
-            </AppText>
-          </PressableScale>
-        )}
-      </Animated.View>
-    </KeyboardAvoidingView>
+    <Animated.View
+      style={[styles.snackbar, !actionLabel && styles.passive, { opacity: progress, transform: [{ translateY }] }]}
+    >
+      <AppText variant="captionStrong" color="onInverse" accessibilityRole="alert" style={styles.message}>
+        {message}
+      </AppText>
+      {actionLabel && (
+        <PressableScale accessibilityLabel={actionLabel} onPress={runAction} style={styles.action}>
+          <AppText variant="button" color="inverseAccent">
+            {actionLabel}
+          </AppText>
+        </PressableScale>
+      )}
+    </Animated.View>
   )
 }
 
 const createStyles = (palette) =>
   StyleSheet.create({
-    frame: { justifyContent: 'flex-end', paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
     snackbar: {
-      ...formColumn,
       flexDirection: 'row',
       alignItems: 'center',
       borderRadius: radii.control,

@@ -1,6 +1,7 @@
 // Holds the one snackbar that is visible above every screen.
 import { useCallback, useMemo, useState } from 'react'
 import Snackbar from '../components/Snackbar.jsx'
+import SnackbarFrame from '../components/SnackbarFrame.jsx'
 import { getErrorMessage, isUnexpectedError } from '../utils/errorMessages.js'
 import { useServices, useSession } from './ServicesContext.js'
 import { SnackbarContext } from './SnackbarContext.js'
@@ -28,7 +29,9 @@ export default function SnackbarProvider({ children }) {
   return (
     <SnackbarContext value={controls}>
       {children}
-      {isVisible && <Snackbar key={snackbar.id} {...snackbar.content} onDismiss={hideSnackbar} />}
+      <SnackbarFrame>
+        {isVisible && <Snackbar key={snackbar.id} {...snackbar.content} onDismiss={hideSnackbar} />}
+      </SnackbarFrame>
     </SnackbarContext>
   )
 }

@@ -1,4 +1,6 @@
 // The text that users see for each error reason.
+import prettyBytes from 'pretty-bytes'
+
 const LIMIT_NOUNS = {
   checklistEntriesPerItem: 'checklist entries on this item',
   itemsPerEvent: 'items in this event',
@@ -47,6 +49,8 @@ export function getErrorMessage({ reason, details = {} }) {
       return details.fieldMessage ?? 'This change is not valid, so it cannot be sent.'
     case 'limit_exceeded':
       return `That makes ${details.value} ${LIMIT_NOUNS[details.limitName] ?? 'in all'}. The limit is ${details.limit}.`
+    case 'offline_save_too_large':
+      return `These files are ${prettyBytes(details.sizeBytes)}. The limit is ${prettyBytes(details.limitBytes)}. Filter the board and try again.`
     case 'not_found':
       return `This ${RECORD_NOUNS[details.recordType] ?? 'item'} was deleted.`
     default:

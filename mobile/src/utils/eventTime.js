@@ -2,7 +2,7 @@
 // A `dayIndex` is a calendar day of that zone, counted from 1970-01-01. Nothing here reads the phone's own zone.
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime'
-import { getZoneRule } from './zoneRules.js'
+import { getSupportedZone, getZoneRule } from './zoneRules.js'
 
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec']
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
@@ -19,7 +19,7 @@ export function getDayIndex(timeMs, timeZone) {
 /** Returns the instant of 12:00 on `dayIndex`. Unlike midnight, no daylight-saving change skips it. */
 export function getNoonMs(dayIndex, timeZone) {
   const isoDate = new Date(dayIndex * millisecondsInDay).toISOString().slice(0, 10)
-  return fromZonedTime(`${isoDate}T12:00:00`, timeZone).getTime()
+  return fromZonedTime(`${isoDate}T12:00:00`, getSupportedZone(timeZone)).getTime()
 }
 
 /** Returns the instant at which the clock hour that contains `timeMs` starts. */

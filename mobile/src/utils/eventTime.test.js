@@ -26,6 +26,10 @@ test.each([
   expect(formatTime(parseTime(isoTime), timeZone)).toBe(expected)
 })
 
+test('shows UTC, labelled as such, for a zone that the phone lacks', () => {
+  expect(formatTimeWindow({ startsAt: NOW_MS, endsAt: null }, 'Unknown/Zone', NOW_MS)).toBe('Today, 4:42 PM UTC')
+})
+
 test('names a zone without an abbreviation by its offset', () => {
   expect(formatZoneName(NOW_MS, 'Asia/Kolkata')).toBe('GMT+5:30')
 })

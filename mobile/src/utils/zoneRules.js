@@ -13,10 +13,28 @@ function roundDown(value, step) {
 function createZone(timeZone) {
   const fields = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' }
   return {
+    timeZone,
     wallClockFormatter: new Intl.DateTimeFormat('en-US', { timeZone, hourCycle: 'h23', ...fields }),
     nameFormatter: new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', timeZoneName: 'short' }),
     rulesByTimeMs: new Map(),
   }
+}
+
+function getZone(timeZone) {
+  if (!zonesByName.has(timeZone)) {
+    try {
+      zonesByName.set(timeZone, createZone(timeZone))
+    } catch (error) {
+      if (error.name !== 'RangeError') throw error
+      zonesByName.set(timeZone, createZone('UTC'))
+    }
+  }
+  return zonesByName.get(timeZone)
+}
+
+/** Returns `timeZone`, or 'UTC' when the phone's zone database lacks it. Times then show in UTC and say so. */
+export function getSupportedZone(timeZone) {
+  return getZone(timeZone).timeZone
 }
 
 function computeRule(zone, timeMs) {
@@ -36,9 +54,7 @@ function getCachedRule(zone, timeMs) {
 
 /** Returns the `{ offsetMs, name }` in force in the IANA zone `timeZone` at the instant `timeMs`. */
 export function getZoneRule(timeMs, timeZone) {
-  if (!zonesByName.has(timeZone)) zonesByName.set(timeZone, createZone(timeZone))
-  const zone = zonesByName.get(timeZone)
-
+  const zone = getZone(timeZone)
   const utcMidnightMs = roundDown(timeMs, millisecondsInDay)
   const rule = getCachedRule(zone, utcMidnightMs)
   const hasTransition = rule.offsetMs !== getCachedRule(zone, utcMidnightMs + millisecondsInDay).offsetMs

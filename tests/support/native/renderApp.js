@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { createMemoryDevice } from '../../../dev/fakes/createMemoryDevice.js'
 import App from '../../../mobile/App.js'
 import EventListScreen from '../../../mobile/src/screens/EventList/EventListScreen.jsx'
+import { USER_ID_KEY } from '../../../mobile/src/sync/createClient.js'
 import { createMemoryBackend } from '../memoryBackend.js'
 import { buildBaseDocuments, NOW_MS, USERS_BY_ROLE } from './documents.js'
 
@@ -46,7 +47,7 @@ export async function renderApp({ role = 'producer', route, documents, beforeLau
   }
   if (user) {
     await services.auth.signIn(user.email, TEST_PASSWORD)
-    await device.keyValueStorage.setItem('session:userId', user.id)
+    await device.keyValueStorage.setItem(USER_ID_KEY, user.id)
   }
   await beforeLaunch?.({ device, backend })
 
