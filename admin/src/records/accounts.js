@@ -1,7 +1,7 @@
 // Writes accounts: an Auth user and its User document.
 import { getAuth } from 'firebase-admin/auth'
 import { FieldValue } from 'firebase-admin/firestore'
-import { commitBatch, createDocument } from './documents.js'
+import { commitBatch, createDocument, getReference } from './documents.js'
 
 /** Creates the User document of the existing Auth user `id`. */
 export function createUserProfile({ id, email, displayName, mustChangePassword }) {
@@ -22,4 +22,17 @@ export function createUserProfile({ id, email, displayName, mustChangePassword }
 export async function createAccount({ id, email, displayName, password, mustChangePassword }) {
   const { uid } = await getAuth().createUser({ uid: id, email, displayName, password })
   return createUserProfile({ id: uid, email, displayName, mustChangePassword })
+}
+
+/** The backend's user trigger copies the name to the user's memberships. */
+export async function renameAccount(userId, displayName) {
+  await getAuth().updateUser(userId, { displayName })
+  await getReference('users', userId).update({ displayName })
+}
+
+/** Sets a password that the user must change at their next sign-in, and ends their sessions. */
+export async function setTemporaryPassword(userId, password) {
+  await getReference('users', userId).update({ mustChangePassword: true })
+  await getAuth().updateUser(userId, { password })
+  await getAuth().revokeRefreshTokens(userId)
 }

@@ -8,10 +8,11 @@ export function saveEvent(batch, { id, ...fields }) {
   return { id: reference.id, ...fields }
 }
 
-/** Creates a location for each of `names`, in order, and returns a Map from name to location id. */
-export function createLocations(batch, { eventId, names, firstSortOrder = 0 }) {
-  const locations = names.map((name, index) =>
-    createDocument(batch, 'locations', { eventId, name, sortOrder: firstSortOrder + index }),
-  )
-  return new Map(locations.map(({ id, name }) => [name, id]))
+export function createLocation(batch, { id, eventId, name, sortOrder }) {
+  return createDocument(batch, 'locations', { id, eventId, name, sortOrder })
+}
+
+/** Creates the locations of a new event, in the order of `names`, and returns a Map from name to location id. */
+export function createLocations(batch, { eventId, names }) {
+  return new Map(names.map((name, sortOrder) => [name, createLocation(batch, { eventId, name, sortOrder }).id]))
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { getStorageKey } from '@rigday/domain'
 import { FieldValue } from 'firebase-admin/firestore'
 import { addActivity } from './activity.js'
-import { createDocument } from './documents.js'
+import { createDocument, getReference } from './documents.js'
 
 /** Uploads `body` and the optional `thumbnailBody`, and returns the File record, which is not yet in Firestore. */
 export async function uploadFile(objectStore, item, { uploader, name, mimeType, body, thumbnailBody }) {
@@ -38,10 +38,12 @@ export function createFile(batch, file) {
 /** Adds `file`, a result of `uploadFile`, to `item` and logs it. */
 export function addAttachment(batch, item, file) {
   createFile(batch, file)
-  addActivity(batch, item, {
-    type: 'file_added',
-    data: { fileId: file.id, name: file.name, thumbnailKey: file.thumbnailKey },
-    actor: { id: file.uploaderId, displayName: file.uploaderName },
-    createdAt: file.createdAt,
-  })
+  const data = { fileId: file.id, name: file.name, thumbnailKey: file.thumbnailKey }
+  addActivity(batch, item, { type: 'file_added', data })
+}
+
+/** The backend's file trigger removes the stored objects. */
+export function removeAttachment(batch, item, file) {
+  batch.delete(getReference(`items/${item.id}/files`, file.id))
+  addActivity(batch, item, { type: 'file_removed', data: { name: file.name } })
 }

@@ -1,4 +1,5 @@
 // Writes items. Every write sets `updatedAt` and `updatedBy`, increments `version` and adds an Activity entry.
+import { difference } from 'es-toolkit'
 import { FieldValue } from 'firebase-admin/firestore'
 import { addActivity, ORGANIZER } from './activity.js'
 import { createDocument, getReference, toDocumentData } from './documents.js'
@@ -27,12 +28,12 @@ const NEW_ITEM_FIELDS = {
   completionThumbnailKey: null,
 }
 
-export function countChecklist(entries) {
+function countChecklist(entries) {
   return { checklistDoneCount: entries.filter((entry) => entry.done).length, checklistTotalCount: entries.length }
 }
 
 /** `fields` has `text` and `sortOrder`, and optionally `id`. */
-export function createChecklistEntry(batch, item, fields) {
+function createChecklistEntry(batch, item, fields) {
   return createDocument(batch, `items/${item.id}/checklist`, {
     itemId: item.id,
     done: false,
@@ -40,6 +41,17 @@ export function createChecklistEntry(batch, item, fields) {
     doneByName: null,
     ...fields,
   })
+}
+
+/** Changes the checklist of `item` from `storedEntries` to `entries`, and returns the item's new counts. */
+export function replaceChecklist(transaction, item, storedEntries, entries) {
+  const getEntryReference = (entry) => getReference(`items/${item.id}/checklist`, entry.id)
+  for (const entry of difference(storedEntries, entries)) transaction.delete(getEntryReference(entry))
+  entries.forEach((entry, sortOrder) => {
+    if (!storedEntries.includes(entry)) createChecklistEntry(transaction, item, { ...entry, sortOrder })
+    else if (entry.sortOrder !== sortOrder) transaction.update(getEntryReference(entry), { sortOrder })
+  })
+  return countChecklist(entries)
 }
 
 /**

@@ -1,0 +1,77 @@
+// Reads a production schedule. It needs no server.
+import { AppError, LIMITS } from '@rigday/domain'
+import { CellError, describeCell, mapRows } from '../sheets/cellErrors.js'
+import { assertCount } from '../sheets/limits.js'
+import { readTables } from '../sheets/readTables.js'
+import { createDayResolver } from './createDayResolver.js'
+import { createDurationParser } from './createDurationParser.js'
+import { createTimeResolver } from './createTimeResolver.js'
+import { findOpeningHeading, isHeading, parseHeading } from './headings.js'
+import { ITEM_LAYOUT } from './itemLayout.js'
+import { parseItemFields } from './parseItemFields.js'
+import { parseTimeColumns } from './parseTimeColumns.js'
+
+/** Bare numbers in the date column are day numbers only if they count from 0 or 1. */
+function assertDayNumbers(rows) {
+  const numberedRows = rows.filter(({ values }) => /^\d\d?$/.test(values.date))
+  if (numberedRows.some(({ values }) => Number(values.date) <= 1)) return
+
+  mapRows(numberedRows, ({ values }) => {
+    throw new CellError(
+      'date',
+      `This could be a day of the month or of the event. Write a date or "Day ${values.date}".`,
+    )
+  })
+}
+
+/** Returns the rows of `table`, each with either its `heading`, or its item `fields` and time `columns`. */
+function parseRows(table) {
+  const parseDuration = createDurationParser(table.rows)
+  const rows = mapRows(table.rows, (row) => {
+    if (!isHeading(row)) return { ...row, fields: parseItemFields(row), columns: parseTimeColumns(row, parseDuration) }
+    return { ...row, heading: parseHeading(row) }
+  })
+
+  const isFirstRowDated = rows[0]?.heading?.day || rows[0]?.columns?.startDays.length > 0
+  const openingHeading = isFirstRowDated ? null : findOpeningHeading(table)
+  return openingHeading ? [openingHeading, ...rows] : rows
+}
+
+function resolveItems(rows, context) {
+  const { applyHeading, resolveTimes } = createTimeResolver(context)
+  const items = mapRows(rows, (row) => {
+    if (row.heading) applyHeading(row, row.heading)
+    return row.heading ? null : { ...row.fields, ...resolveTimes(row, row.columns), row }
+  })
+  return items.filter(Boolean)
+}
+
+/**
+ * Returns `{ items, warnings }`. An item has the fields of `parseItemFields`, `startsAt` and `endsAt` in epoch
+ * milliseconds or null, `isDateAssumed` and its `row`. `calendar` has `timeZone` and the optional `firstDate`,
+ * `lastDate` and `dateOrder`. `sheetOptions` are those of `readTables`.
+ */
+export async function readItemSheet(path, calendar, sheetOptions) {
+  const { tables, warnings } = await readTables(path, ITEM_LAYOUT, sheetOptions)
+  const tableRows = tables.flatMap((table) => table.rows)
+  const itemCount = tableRows.filter((row) => !isHeading(row)).length
+  if (itemCount === 0) throw new AppError('invalid_sheet', 'The sheet has no row with a title below its header.')
+  assertCount({ subject: 'The sheet', count: itemCount, unit: 'items', limit: LIMITS.itemsPerEvent })
+  assertDayNumbers(tableRows)
+
+  const rowsByTable = tables.map(parseRows)
+  const rows = rowsByTable.flat()
+  const days = rows.flatMap(({ heading, columns }) =>
+    heading ? (heading.day ?? []) : [...columns.startDays, ...columns.endDays],
+  )
+  const hasTwentyFourHourTimes = rows.some(({ columns }) =>
+    [columns?.startTime?.clock, columns?.endTime?.clock].includes('24h'),
+  )
+
+  const unmarkedRow = !hasTwentyFourHourTimes && rows.find(({ columns }) => columns?.startTime?.clock === 'either')
+  if (unmarkedRow)
+    warnings.push(`${describeCell(unmarkedRow, 'start')}: Starts without AM or PM are read as 24-hour times.`)
+
+  const context = { calendar, resolveDay: createDayResolver(days, calendar), hasTwentyFourHourTimes, warnings }
+  return { items: rowsByTable.flatMap((parsedRows) => resolveItems(parsedRows, context)), warnings }
+}
