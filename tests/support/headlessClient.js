@@ -3,6 +3,7 @@ import { createMemoryDevice } from '../../dev/fakes/createMemoryDevice.js'
 import { createFirebaseServices } from '../../mobile/src/services/firebase/createFirebaseServices.js'
 import { createClient } from '../../mobile/src/sync/createClient.js'
 import { connectThroughProxies } from './connectThroughProxies.js'
+import { createTransferGate } from './createTransferGate.js'
 
 const storedUsersByDevice = new WeakMap()
 
@@ -21,17 +22,13 @@ function createDevicePersistence(device) {
 }
 
 /** Returns a client that has not been started. Passing the `device` of a closed one simulates a restart. */
-export async function createHeadlessClient({ device = createMemoryDevice() } = {}) {
+export async function createHeadlessClient({ device = createMemoryDevice(), firestorePort } = {}) {
   const { isOnline } = await device.network.getState()
-  const connection = await connectThroughProxies(createDevicePersistence(device))
-  connection.setConnected(isOnline)
+  const connection = await connectThroughProxies({ persistence: createDevicePersistence(device), firestorePort })
+  const { fileStorage, ...transferGate } = createTransferGate(device.fileStorage)
+  const links = [connection, transferGate]
+  links.forEach((link) => link.setConnected(isOnline))
 
-  const fileStorage = {
-    ...device.fileStorage,
-    upload: (path, options) =>
-      device.fileStorage.upload(path, { ...options, url: connection.getProxiedObjectUrl(options.url) }),
-    download: (url, path, options) => device.fileStorage.download(connection.getProxiedObjectUrl(url), path, options),
-  }
   const services = { ...device, fileStorage, ...createFirebaseServices({ firebase: connection.firebase, fileStorage }) }
   const client = createClient(services)
 
@@ -39,13 +36,14 @@ export async function createHeadlessClient({ device = createMemoryDevice() } = {
     client,
     services,
     device,
+    select: (selector, ...parameters) => selector(client.store.getState(), ...parameters),
     setRoundTripMs: connection.setRoundTripMs,
     /** The phone still reports a network, and nothing answers. */
-    setHanging: connection.setHanging,
+    setHanging: (isHanging) => links.forEach((link) => link.setHanging(isHanging)),
 
     /** Airplane mode: closes every socket, including those of requests in flight, and tells the app. */
     setOnline(nextIsOnline) {
-      connection.setConnected(nextIsOnline)
+      links.forEach((link) => link.setConnected(nextIsOnline))
       device.network.setState({ isOnline: nextIsOnline })
     },
 

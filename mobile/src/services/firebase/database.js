@@ -35,7 +35,7 @@ const toAppError = createErrorMapper({
 })
 
 /** Returns the document's fields and `id`, with Timestamps as whole epoch milliseconds. */
-export function toRecord(documentSnapshot) {
+function toRecord(documentSnapshot) {
   const record = documentSnapshot.data()
   for (const field of Object.keys(record)) {
     if (record[field] instanceof Timestamp) record[field] = Math.floor(record[field].toMillis())
