@@ -1,6 +1,11 @@
 // The steps of an item's sample history.
 import { randomUUID } from 'node:crypto'
 import { uploadFile } from '@rigday/admin/src/records/files.js'
+import {
+  describeBlockedItem,
+  describeFlaggedItem,
+  describeMention,
+} from '@rigday/backend/src/notifications/notificationContent.js'
 import { PEOPLE } from './data/people.js'
 import { ATTACHMENT_RENDERERS } from './media/attachments.js'
 import { renderPhoto } from './media/renderPhoto.js'
@@ -20,15 +25,23 @@ async function addFile({ item, files }, { actor, createdAt, objectStore }, { kin
 }
 
 /**
- * Each step takes the item's `records`, a `context` and its argument. It updates the checklist, comments or files in
- * `records`, and returns the `type` and `data` of its Activity entry and, for a versioned change, the `itemFields`.
+ * Each step takes the item's `records`, a `context` and its argument, and updates the checklist, comments or files in
+ * `records`. It returns the `type` and `data` of its Activity entry, the `itemFields` of a versioned change, and the
+ * `notification` that the backend's triggers would create.
  */
 export const HISTORY_STEPS = {
   start: ({ item }) => changeStatus(item, 'in_progress', null),
 
-  block: ({ item }, _context, blockedReason) => changeStatus(item, 'blocked', blockedReason),
+  block({ item }, { event, producerIds, actor }, blockedReason) {
+    const content = describeBlockedItem({ event, item: { ...item, blockedReason }, actorName: actor.displayName })
+    return { ...changeStatus(item, 'blocked', blockedReason), notification: { userIds: producerIds, content } }
+  },
 
-  flag: () => ({ type: 'attention_changed', data: { needsAttention: true }, itemFields: { needsAttention: true } }),
+  flag({ item }, { event }) {
+    const itemFields = { needsAttention: true }
+    const notification = { userIds: item.assigneeIds, content: describeFlaggedItem({ event, item }) }
+    return { type: 'attention_changed', data: itemFields, itemFields, notification }
+  },
 
   assign({ item: { assigneeIds } }) {
     const addedNames = assigneeIds.map((userId) => PEOPLE[userId].displayName)
@@ -46,7 +59,8 @@ export const HISTORY_STEPS = {
     const mentionIds = Object.keys(PEOPLE).filter((userId) => body.includes(`@${PEOPLE[userId].displayName}`))
     const author = { authorId: actor.id, authorName: actor.displayName }
     comments.push({ id, itemId: item.id, ...author, body, mentionIds, editedAt: null, deletedAt: null, createdAt })
-    return { type: 'commented', data: { commentId: id } }
+    const notification = { userIds: mentionIds, content: describeMention({ item, comment: comments.at(-1) }) }
+    return { type: 'commented', data: { commentId: id }, notification }
   },
 
   editComment({ comments }, { createdAt }) {

@@ -1,29 +1,15 @@
 // Fills the emulators with the sample accounts and events.
 import { createAccount } from '@rigday/admin/src/records/accounts.js'
-import { createDocument, readRecord } from '@rigday/admin/src/records/documents.js'
+import { readRecord } from '@rigday/admin/src/records/documents.js'
 import { getApps, initializeApp } from 'firebase-admin/app'
 import { getFirestore } from 'firebase-admin/firestore'
 import { createDevObjectStore } from '../servers/devObjectStore.js'
 import { assertEmulators } from './assertEmulators.js'
 import { createSeedClock } from './createSeedClock.js'
 import { EVENTS } from './data/events.js'
-import { NOTIFICATIONS } from './data/notifications.js'
 import { PEOPLE } from './data/people.js'
 import { runWithoutTriggers } from './runWithoutTriggers.js'
 import { seedEvent } from './seedEvent.js'
-
-const LIVE_EVENT_ID = EVENTS[0].fields.id
-
-function seedNotification(batch, { dayOffset = 0, time, itemNumber, ...fields }, getTimeMs) {
-  createDocument(batch, 'notifications', {
-    eventId: LIVE_EVENT_ID,
-    itemId: itemNumber ? `${LIVE_EVENT_ID}-${itemNumber}` : null,
-    context: null,
-    attentionReason: null,
-    createdAt: getTimeMs(dayOffset, time),
-    ...fields,
-  })
-}
 
 async function writeSampleData() {
   const context = { getTimeMs: createSeedClock(Date.now()), objectStore: createDevObjectStore() }
@@ -33,7 +19,6 @@ async function writeSampleData() {
     ...Object.entries(PEOPLE).map(([id, person]) => createAccount({ id, mustChangePassword: false, ...person })),
     ...EVENTS.map((sample) => seedEvent(batch, sample, context)),
   ])
-  for (const notification of NOTIFICATIONS) seedNotification(batch, notification, context.getTimeMs)
   await batch.commit()
 }
 
@@ -41,7 +26,7 @@ async function writeSampleData() {
 export async function seedDevData() {
   assertEmulators()
   if (getApps().length === 0) initializeApp()
-  if (await readRecord('events', LIVE_EVENT_ID)) return
+  if (await readRecord('events', EVENTS[0].fields.id)) return
 
   await runWithoutTriggers(writeSampleData)
 }

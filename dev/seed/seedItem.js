@@ -6,6 +6,9 @@ import { createItem } from '@rigday/admin/src/records/items.js'
 import { saveVendorService } from '@rigday/admin/src/records/vendorServices.js'
 import { PEOPLE } from './data/people.js'
 import { HISTORY_STEPS } from './historySteps.js'
+import { seedNotifications } from './seedNotifications.js'
+
+const NOTIFICATIONS_READ_TIME = '09:00'
 
 function getActor(userId) {
   return userId === ORGANIZER.id ? ORGANIZER : { id: userId, displayName: PEOPLE[userId].displayName }
@@ -18,23 +21,24 @@ function getCompletionHistory({ startsAt, endsAt, assigneeIds }, { checklist = [
   return steps.map((step, index) => [startsAt + index * intervalMs, assigneeIds[0], ...step])
 }
 
-async function replayHistory(batch, records, history, objectStore) {
+async function replayStep(batch, records, [createdAt, userId, stepName, argument], context) {
   const { item } = records
-  for (const [createdAt, userId, stepName, argument] of history) {
-    const actor = getActor(userId)
-    const { type, data, itemFields } = await HISTORY_STEPS[stepName](
-      records,
-      { actor, createdAt, objectStore },
-      argument,
-    )
-    if (itemFields)
-      Object.assign(item, itemFields, { version: item.version + 1, updatedAt: createdAt, updatedBy: userId })
-    if (type) addActivity(batch, item, { type, data, actor, createdAt, ...(itemFields && { version: item.version }) })
+  const actor = getActor(userId)
+  const result = await HISTORY_STEPS[stepName](records, { ...context, actor, createdAt }, argument)
+  const { type, data, itemFields, notification } = result
+
+  const versionFields = itemFields && { version: item.version + 1 }
+  if (itemFields) Object.assign(item, itemFields, versionFields, { updatedAt: createdAt, updatedBy: userId })
+  if (type) addActivity(batch, item, { type, data, actor, createdAt, ...versionFields })
+  if (notification) {
+    const read = createdAt < context.getTimeMs(0, NOTIFICATIONS_READ_TIME)
+    seedNotifications(batch, { ...notification, eventId: item.eventId, itemId: item.id, createdAt, read })
   }
 }
 
 /** Adds the item in `fields` to `batch`. `details` is its entry in the event's `detailsByItemNumber`. */
-export async function seedItem(batch, fields, details, { getTimeMs, plannedAt, objectStore }) {
+export async function seedItem(batch, fields, details, context) {
+  const { getTimeMs, plannedAt } = context
   const { description = null, checklist = [], services = [], history = [], createdOnsite } = details
   const createdAt = createdOnsite ? getTimeMs(0, createdOnsite.time) : plannedAt
   const creator = getActor(createdOnsite?.userId ?? ORGANIZER.id)
@@ -53,7 +57,7 @@ export async function seedItem(batch, fields, details, { getTimeMs, plannedAt, o
   const steps = details.photo
     ? getCompletionHistory(item, details)
     : history.map(([time, ...step]) => [getTimeMs(0, time), ...step])
-  await replayHistory(batch, records, steps, objectStore)
+  for (const step of steps) await replayStep(batch, records, step, context)
 
   createItem(batch, { ...item, checklist: records.checklist }, { actor: creator, createdAt })
   for (const comment of records.comments) createDocument(batch, `items/${item.id}/comments`, comment)

@@ -1,10 +1,11 @@
-// The sample events: one live, one upcoming, one empty and one past. `firstDayOffset` counts days from today.
+// The sample events: one live, one upcoming, one empty and one past. Day offsets count from today.
 import { SUMMIT_COMPLETIONS } from './summitCompletions.js'
 import { SUMMIT_DETAILS } from './summitDetails.js'
 import { SUMMIT_DAYS, SUMMIT_UNSCHEDULED_ROWS } from './summitSchedule.js'
 
 const SUMMIT = {
   fields: { id: 'northlight', name: 'Northlight Summit', venue: 'Lakeside Convention Center', status: 'live' },
+  plannedDayOffset: -21,
   firstDayOffset: 0,
   userIdsByRole: {
     producer: ['maya'],
@@ -20,6 +21,7 @@ const SUMMIT = {
 
 const GALA = {
   fields: { id: 'harbor', name: 'Harbor Lights Gala', venue: 'The Foundry', requirePhotoOnComplete: false },
+  plannedDayOffset: -7,
   firstDayOffset: 11,
   userIdsByRole: { producer: ['priya'], crew_lead: ['maya', 'diego'], vendor: ['dana'], team: ['theo'] },
   locationNames: ['Ballroom', 'Courtyard'],
@@ -38,6 +40,7 @@ const GALA = {
 
 const FESTIVAL = {
   fields: { id: 'fieldnotes', name: 'Fieldnotes Festival', venue: 'Alder Park' },
+  plannedDayOffset: -12,
   firstDayOffset: 38,
   userIdsByRole: { producer: ['maya'], crew_lead: ['diego'] },
   locationNames: ['Meadow stage', 'Main gate'],
@@ -46,6 +49,7 @@ const FESTIVAL = {
 
 const LAUNCH = {
   fields: { id: 'winter', name: 'Winter Product Launch', venue: 'Studio Nine', status: 'closed' },
+  plannedDayOffset: -50,
   firstDayOffset: -33,
   userIdsByRole: { producer: ['maya'], crew_lead: ['diego'], team: ['theo', 'jordan'] },
   locationNames: ['Studio', 'Lobby'],
