@@ -1,6 +1,9 @@
 // Screen, component and adapter tests, each run under the iOS and the Android preset.
 import expoPreset from 'jest-expo/jest-preset.js'
 
+// Keeps Node's fetch. Expo otherwise installs its native one, which is a mock here.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1'
+
 const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@expo',
   '@firebase',
