@@ -1,5 +1,5 @@
 // Card order and the merge that maintains it.
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { buildItem, getTitles } from '../../../tests/support/buildItem.js'
 import { compareItems, mergeItems } from './itemOrder.js'
 

@@ -40,6 +40,7 @@ export function createClient(services) {
 
   async function beginSession(userId) {
     if (isStopped) return
+    sessionController?.abort()
     sessionController = new AbortController()
     const { signal } = sessionController
     store.dispatch(sessionLoading({ userId }))

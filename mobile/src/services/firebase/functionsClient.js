@@ -15,15 +15,15 @@ export function createFunctionsClient(functions, auth) {
 
   return {
     async call(name, request) {
+      // The SDK judges expiry by the phone's clock, so after that clock changes it would resend an expired token.
+      if (wasTokenRejected) await auth.refreshToken()
+      wasTokenRejected = false
       try {
-        // The SDK judges expiry by the phone's clock, so after that clock changes it would resend an expired token.
-        if (wasTokenRejected) await auth.refreshToken()
-        wasTokenRejected = false
         const { data } = await runRequest(() => httpsCallable(functions, name)(request), toAppError)
         return data
       } catch (error) {
-        wasTokenRejected ||= error.reason === 'unauthenticated'
-        throw wasTokenRejected ? new AppError('unauthenticated', error.message, {}, { cause: error }) : error
+        if (error.reason === 'unauthenticated') wasTokenRejected = true
+        throw error
       }
     },
   }

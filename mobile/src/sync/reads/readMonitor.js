@@ -18,6 +18,8 @@ export function createReadMonitor({ store, services, emitter }, { name, id }, re
   let retryTimer = null
   let failureCount = 0
 
+  const hasFailed = () => status === 'offline' || status === 'error'
+
   function setStatus(nextStatus) {
     clearTimeout(offlineTimer)
     offlineTimer = null
@@ -37,10 +39,19 @@ export function createReadMonitor({ store, services, emitter }, { name, id }, re
     restartRead()
   }
 
-  function retryNow() {
-    if (retryTimer === null) return
+  /** A read that has failed keeps its status during automatic retries, so the indicator does not flicker. */
+  function markWaiting() {
+    if (hasFailed() || offlineTimer !== null) return
     setStatus('connecting')
-    restart()
+    offlineTimer = setTimeout(() => setStatus('offline'), OFFLINE_AFTER_MS)
+  }
+
+  function retryNow() {
+    if (!hasFailed()) return
+    setStatus('connecting')
+    // Without a retry timer the subscription is only silent, and it resumes by itself.
+    if (retryTimer === null) markWaiting()
+    else restart()
   }
 
   emitter.on('retry', retryNow)
@@ -49,13 +60,7 @@ export function createReadMonitor({ store, services, emitter }, { name, id }, re
   return {
     setStatus,
     restart,
-
-    /** A read that has failed keeps its status during automatic retries, so the indicator does not flicker. */
-    markWaiting() {
-      if (status === 'offline' || status === 'error' || offlineTimer !== null) return
-      setStatus('connecting')
-      offlineTimer = setTimeout(() => setStatus('offline'), OFFLINE_AFTER_MS)
-    },
+    markWaiting,
 
     markFailed(error) {
       reportUnexpectedError(services, error)

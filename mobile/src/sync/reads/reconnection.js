@@ -7,9 +7,13 @@ const RECONNECT_INTERVAL_MS = 30_000
 // A reconnect bills every open query again, so a short visit to the camera or a picker keeps the connection.
 const MAX_BACKGROUND_MS = 60_000
 
-async function reconnect({ services, emitter }) {
-  await services.database.reconnect().catch((error) => reportUnexpectedError(services, error))
-  emitter.emit('retry')
+function replaceConnection({ services }) {
+  return services.database.reconnect().catch((error) => reportUnexpectedError(services, error))
+}
+
+async function reconnect(context) {
+  await replaceConnection(context)
+  context.emitter.emit('retry')
 }
 
 /** Restarts every failed read now, on a new connection unless the current one works. */
@@ -46,7 +50,7 @@ function reconnectOnForeground(context) {
 function reconnectWhileUnreachable(context) {
   const selectIsUnreachable = (state) => selectIsOnline(state) && selectAccountConnection(state) === 'offline'
   return runWhile(context.store, selectIsUnreachable, () => {
-    const timer = setInterval(() => reconnect(context), RECONNECT_INTERVAL_MS)
+    const timer = setInterval(() => replaceConnection(context), RECONNECT_INTERVAL_MS)
     return () => clearInterval(timer)
   })
 }
