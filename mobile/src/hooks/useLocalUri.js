@@ -1,15 +1,15 @@
 // Resolves a stored or staged file to a uri on this phone.
 import { useEffect, useState } from 'react'
+import { AppError } from '@rigday/domain'
 import { useSelector } from 'react-redux'
 import { useServices, useSession } from '../context/ServicesContext.js'
 import { selectAccountConnection } from '../store/storedSelectors.js'
-import { AppError } from '@rigday/domain'
 
 /**
  * Returns `{ uri, error, retry }` for the staged file at `path`, or else for the download of `storageKey`.
  * A failed download is tried again when the connection returns.
  */
-export function useLocalUri({ storageKey, path, name }) {
+export function useLocalUri({ storageKey, path }) {
   const { fileStorage } = useServices()
   const { downloads } = useSession()
   const isLive = useSelector(selectAccountConnection) === 'live'
@@ -23,22 +23,22 @@ export function useLocalUri({ storageKey, path, name }) {
   useEffect(() => {
     if (!source || uri) return undefined
 
+    const controller = new AbortController()
+    const { signal } = controller
+
     async function resolveUri() {
-      if (!path) return downloads.getFileUri({ storageKey, name })
+      if (!path) return downloads.getFileUri({ storageKey }, { signal })
       const stagedUri = await fileStorage.getUri(path)
       if (!stagedUri) throw new AppError('file_missing', `No file at path ${path}`)
       return stagedUri
     }
 
-    let isCurrent = true
     resolveUri().then(
-      (resolvedUri) => isCurrent && setResult({ source, uri: resolvedUri }),
-      (resolveError) => isCurrent && setResult({ source, error: resolveError }),
+      (resolvedUri) => !signal.aborted && setResult({ source, uri: resolvedUri }),
+      (resolveError) => !signal.aborted && setResult({ source, error: resolveError }),
     )
-    return () => {
-      isCurrent = false
-    }
-  }, [source, uri, path, storageKey, name, downloads, fileStorage, isLive, attemptCount])
+    return () => controller.abort()
+  }, [source, uri, path, storageKey, downloads, fileStorage, isLive, attemptCount])
 
   function retry() {
     setResult({})
