@@ -26,12 +26,14 @@ async function assertPhotoRule({ transaction, action }) {
   if (event.get('requirePhotoOnComplete')) throw new AppError('photo_required', 'The event requires payload.file')
 }
 
+/** A move to the current status succeeds: it is a reviewed retry after a teammate made the same move. */
 export function changeStatus(context) {
   const from = context.item.status
   const to = context.action.payload.status
-  if (!canChangeStatus(from, to)) throw createTransitionError(from, to)
-
   const blockedReason = to === 'blocked' ? context.action.payload.blockedReason : null
+  if (from === to && !blockedReason) return null
+  if (from !== to && !canChangeStatus(from, to)) throw createTransitionError(from, to)
+
   updateItem(context, { status: to, blockedReason })
   return { type: 'status_changed', data: { from, to, blockedReason } }
 }
@@ -57,8 +59,10 @@ export async function completeItem(context) {
   return { type: 'completed', data }
 }
 
+/** Like `changeStatus`, it succeeds when a teammate has already reopened the item. */
 export function reopenItem(context) {
   const from = context.item.status
+  if (from === REOPENED_STATUS) return null
   if (from !== 'done') throw createTransitionError(from, REOPENED_STATUS)
 
   // A completion on the web may not have set hasBeenCompleted.
