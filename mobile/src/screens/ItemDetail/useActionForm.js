@@ -2,6 +2,7 @@
 import { useState } from 'react'
 import { useServices } from '../../context/ServicesContext.js'
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js'
+import { confirmDiscard } from '../../utils/confirmDiscard.js'
 import { getErrorMessage } from '../../utils/errorMessages.js'
 import { useItemContext } from './ItemContext.js'
 
@@ -24,16 +25,9 @@ export function useActionForm() {
     })
   }
 
-  /** Resolves to whether the form may close, after asking the user if `hasTypedText`. */
-  async function confirmClose(hasTypedText) {
-    if (!hasTypedText) return true
-    return dialogs.confirm({
-      title: 'Discard what you typed?',
-      message: 'It has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    })
+  /** Resolves to whether the form may close. It asks the user unless `unsavedText` is blank. */
+  function confirmClose(unsavedText) {
+    return confirmDiscard(dialogs, { text: unsavedText.trim() })
   }
 
   return { errorMessage, showError, clearError: () => setErrorMessage(null), submitAction, confirmClose }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useServices } from '../../context/ServicesContext.js'
 import { useSnackbar } from '../../context/SnackbarContext.js'
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js'
+import { confirmDeletion } from './confirmDeletion.js'
 import { useItemContext } from './ItemContext.js'
 
 /** `baseItem` is the item as the user saw it; its `version` is each action's `baseVersion`. */
@@ -35,12 +36,7 @@ export function useItemCommands(baseItem) {
   }
 
   async function deleteItem() {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Delete this item?',
-      message: `“${baseItem.title}” leaves the board for everyone, with its checklist, files and comments.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    })
+    const isConfirmed = await confirmDeletion(dialogs, 'item', `“${baseItem.title}” leaves the board for everyone.`)
     if (isConfirmed && (await enqueueWithSnackbar('deleteQuickItem', {}, 'Item deleted'))) navigation.goBack()
   }
 

@@ -5,6 +5,7 @@ import Button from '../../../components/Button.jsx'
 import TextField from '../../../components/TextField.jsx'
 import TextLink from '../../../components/TextLink.jsx'
 import { useServices } from '../../../context/ServicesContext.js'
+import { confirmDeletion } from '../confirmDeletion.js'
 import { useActionForm } from '../useActionForm.js'
 
 /** Takes the `entry` to change, or else the `sortOrder` of a new one and `onAdded`. */
@@ -34,17 +35,12 @@ export default function ChecklistEntrySheet({ entry, sortOrder, onAdded, onClose
   }
 
   async function deleteEntry() {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Delete this entry?',
-      message: `“${entry.text}” leaves the checklist for everyone.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    })
+    const isConfirmed = await confirmDeletion(dialogs, 'entry', `“${entry.text}” leaves the checklist for everyone.`)
     if (isConfirmed) submitAction('deleteChecklistEntry', { entryId: entry.id }, { onSaved: onClose })
   }
 
   async function closeSheet() {
-    if (await confirmClose(isChanged)) onClose()
+    if (await confirmClose(isChanged ? text : '')) onClose()
   }
 
   const saveEntry = entry ? renameEntry : addEntry

@@ -23,7 +23,7 @@ export default function CommentComposer({ isEditing, onAdded }) {
 
   return (
     <>
-      {suggestionProps && <MentionSuggestions {...suggestionProps} />}
+      {suggestionProps.members.length > 0 && <MentionSuggestions {...suggestionProps} />}
       <View style={styles.bar}>
         <View style={styles.column}>
           {isEditing && (

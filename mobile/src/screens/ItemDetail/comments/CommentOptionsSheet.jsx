@@ -3,6 +3,7 @@ import OptionSheet from '../../../components/OptionSheet.jsx'
 import { useServices, useSession } from '../../../context/ServicesContext.js'
 import { useSnackbar } from '../../../context/SnackbarContext.js'
 import { createDraft } from '../../../utils/mentionDraft.js'
+import { confirmDeletion } from '../confirmDeletion.js'
 import { useItemContext } from '../ItemContext.js'
 import { getEditDraftKey } from './commentDrafts.js'
 
@@ -22,12 +23,7 @@ export default function CommentOptionsSheet({ comment, mentionedMembers, onClose
   }
 
   async function deleteComment() {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Delete this comment?',
-      message: 'Nobody will be able to read it any more.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    })
+    const isConfirmed = await confirmDeletion(dialogs, 'comment', 'Nobody will be able to read it any more.')
     if (isConfirmed) await enqueueAction('deleteComment', { commentId: comment.id })
   }
 

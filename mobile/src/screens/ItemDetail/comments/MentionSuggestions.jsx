@@ -17,11 +17,12 @@ const MAX_ROW_COUNT = 20
 // The half row shows that the list scrolls.
 const VISIBLE_ROW_COUNT = 3.5
 
-/** `question` is shown above `members` when the user has to choose. */
-export default function MentionSuggestions({ question, members, onSelect }) {
+/** `isNameShared` says that `members` all have the name that the user typed, so that the user has to choose. */
+export default function MentionSuggestions({ isNameShared = false, members, onSelect }) {
   const styles = useStyles(createStyles)
   const { item } = useItemContext()
   const hiddenCount = members.length - MAX_ROW_COUNT
+  const question = isNameShared ? `Which ${members[0].displayName} do you mean?` : null
   useAnnouncement(question ?? `${formatCount(members.length, 'person', 'people')} to mention`)
 
   function renderMember(member, index) {

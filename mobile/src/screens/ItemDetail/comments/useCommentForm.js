@@ -39,7 +39,7 @@ export function useCommentForm({ isEditing, onAdded }) {
   }
 
   async function cancelEdit() {
-    if (await confirmClose(draft.text !== draft.originalText)) drafts.clearDraft(draftKey)
+    if (await confirmClose(draft.text === draft.originalText ? '' : draft.text)) drafts.clearDraft(draftKey)
   }
 
   return { draft, errorMessage, changeDraft, saveComment, cancelEdit }

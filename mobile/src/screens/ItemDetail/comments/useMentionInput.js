@@ -13,8 +13,8 @@ import { createNameIndex } from '../../../utils/mentions.js'
 import { useItemContext } from '../ItemContext.js'
 
 /**
- * Returns `inputProps` for the text input, `suggestionProps` for MentionSuggestions or null, and `submitDraft`, which
- * calls `onSubmit({ mentionIds, unavailableNames })` once the user has said whom each shared name means.
+ * Returns `inputProps` for the text input, `suggestionProps` for MentionSuggestions, and `submitDraft`, which calls
+ * `onSubmit({ mentionIds, unavailableNames })` once the user has said whom each shared name means.
  */
 export function useMentionInput({ draft, onChange, onSubmit }) {
   const { item, member: currentMember } = useItemContext()
@@ -22,9 +22,10 @@ export function useMentionInput({ draft, onChange, onSubmit }) {
   const nameIndex = useMemo(() => createNameIndex(members), [members])
   const inputRef = useRef(null)
   const [cursorIndex, setCursorIndex] = useState(draft.text.length)
-  // The selection is controlled only from an insertion until the next input event; always controlling it makes Android's cursor jump.
+  // Set only from an insertion until the next input event: a selection that is always controlled jumps on Android.
   const [requestedSelection, setRequestedSelection] = useState(undefined)
   const [ambiguousMention, setAmbiguousMention] = useState(null)
+  const suggestions = getSuggestions(draft, cursorIndex, nameIndex, item)
 
   function changeText(text) {
     setAmbiguousMention(null)
@@ -37,12 +38,12 @@ export function useMentionInput({ draft, onChange, onSubmit }) {
     setCursorIndex(nativeEvent.selection.start)
   }
 
-  function completeMention(range, member) {
-    const insertion = insertMention(draft, range, member)
+  function completeMention(member) {
+    const insertion = insertMention(draft, suggestions, member)
+    inputRef.current.focus()
     onChange(insertion.draft)
     setCursorIndex(insertion.cursorIndex)
     setRequestedSelection({ start: insertion.cursorIndex, end: insertion.cursorIndex })
-    inputRef.current.focus()
   }
 
   function submitOrAsk(submittedDraft) {
@@ -57,17 +58,7 @@ export function useMentionInput({ draft, onChange, onSubmit }) {
     submitOrAsk(resolvedDraft)
   }
 
-  function getSuggestionProps() {
-    if (ambiguousMention) {
-      const question = `Which ${ambiguousMention.members[0].displayName} do you mean?`
-      return { question, members: ambiguousMention.members, onSelect: resolveAmbiguity }
-    }
-    const suggestions = getSuggestions(draft, cursorIndex, nameIndex, item)
-    const teammates = suggestions?.members.filter((member) => member.userId !== currentMember.userId) ?? []
-    if (teammates.length === 0) return null
-    return { members: teammates, onSelect: (member) => completeMention(suggestions, member) }
-  }
-
+  const suggestedTeammates = suggestions?.members.filter((member) => member.userId !== currentMember.userId) ?? []
   return {
     inputProps: {
       ref: inputRef,
@@ -76,7 +67,9 @@ export function useMentionInput({ draft, onChange, onSubmit }) {
       onChangeText: changeText,
       onSelectionChange: trackCursor,
     },
-    suggestionProps: getSuggestionProps(),
+    suggestionProps: ambiguousMention
+      ? { isNameShared: true, members: ambiguousMention.members, onSelect: resolveAmbiguity }
+      : { members: suggestedTeammates, onSelect: completeMention },
     submitDraft: () => submitOrAsk(draft),
   }
 }

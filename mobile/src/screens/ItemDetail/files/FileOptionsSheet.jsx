@@ -3,6 +3,7 @@ import { isCurrentCompletionPhoto } from '@rigday/domain'
 import OptionSheet from '../../../components/OptionSheet.jsx'
 import { useServices } from '../../../context/ServicesContext.js'
 import { getErrorMessage } from '../../../utils/errorMessages.js'
+import { confirmDeletion } from '../confirmDeletion.js'
 import { useItemContext } from '../ItemContext.js'
 
 export default function FileOptionsSheet({ file, onClose }) {
@@ -11,12 +12,7 @@ export default function FileOptionsSheet({ file, onClose }) {
   const isInUse = isCurrentCompletionPhoto(item, file)
 
   async function deleteFile() {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Delete this file?',
-      message: `“${file.name}” leaves the item for everyone.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    })
+    const isConfirmed = await confirmDeletion(dialogs, 'file', `“${file.name}” leaves the item for everyone.`)
     if (isConfirmed) await enqueueAction('deleteFile', { fileId: file.id })
   }
 

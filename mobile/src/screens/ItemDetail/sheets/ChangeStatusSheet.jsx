@@ -27,7 +27,6 @@ export default function ChangeStatusSheet({ baseItem, onClose }) {
   const baseVersion = baseItem.version
   const isChanged = selectedStatus !== baseItem.status
   const isBlocking = isChanged && selectedStatus === 'blocked'
-  const hasTypedReason = blockedReason.trim() !== ''
 
   // The server accepts the move's own baseVersion again only while every later change came from this phone.
   function undoMove() {
@@ -54,11 +53,11 @@ export default function ChangeStatusSheet({ baseItem, onClose }) {
   }
 
   async function closeSheet() {
-    if (await confirmClose(hasTypedReason)) onClose()
+    if (await confirmClose(blockedReason)) onClose()
   }
 
   async function startCompletion() {
-    if (!(await confirmClose(hasTypedReason))) return
+    if (!(await confirmClose(blockedReason))) return
     onClose()
     openCompleteItem()
   }

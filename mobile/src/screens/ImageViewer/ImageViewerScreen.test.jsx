@@ -1,0 +1,82 @@
+// Tests the full-screen picture, its zoom buttons and its failure states.
+import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view'
+import { getStorageKey } from '@rigday/domain'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { EVENT_ID } from '../../../../tests/support/native/documents.js'
+import { createPhotoPick } from '../../../../tests/support/native/previousLaunch.js'
+import { applyAndFlush, pressControl } from '../../../../tests/support/native/renderApp.js'
+import { ITEM_ID, ITEM_PATH, renderItemDetail } from '../../../../tests/support/native/renderItemDetail.js'
+
+const storageKey = getStorageKey({
+  eventId: EVENT_ID,
+  itemId: ITEM_ID,
+  uploaderId: 'theo',
+  fileId: 'plan',
+  variant: 'original',
+})
+const records = { 'files/plan': { name: 'Plan.png', mimeType: 'image/png', uploaderId: 'theo', storageKey } }
+
+const renderFiles = () => renderItemDetail({ tab: 'files', records })
+
+async function openPicture(name) {
+  await pressControl(name)
+  return screen.findByRole('image', { name })
+}
+
+test('the zoom buttons stay within the zoom range', async () => {
+  const zoomTo = jest.spyOn(ReactNativeZoomableView.prototype, 'zoomTo').mockReturnValue(true)
+  await renderFiles()
+  await openPicture('Plan.png')
+
+  await pressControl('Zoom out')
+  await pressControl('Zoom in')
+
+  expect(zoomTo.mock.calls).toEqual([[1], [2]])
+})
+
+test('hands the picture to another app', async () => {
+  const { device } = await renderFiles()
+  await openPicture('Plan.png')
+
+  await pressControl('Open in another app')
+
+  expect(device.sharing.openedFiles).toMatchObject([{ name: 'Plan.png', mimeType: 'image/png' }])
+})
+
+test('says when the picture cannot be decoded', async () => {
+  await renderFiles()
+
+  fireEvent(await openPicture('Plan.png'), 'error', { nativeEvent: { error: 'Unsupported format' } })
+
+  expect(screen.getByText('Rigday cannot show this picture')).toBeOnTheScreen()
+})
+
+test('says when the picture is not saved on a phone that is offline', async () => {
+  const { goOffline } = await renderFiles()
+  await goOffline()
+
+  await pressControl('Plan.png')
+
+  expect(await screen.findByText('Not saved on this phone')).toBeOnTheScreen()
+})
+
+test('hides a stored picture when its item is deleted', async () => {
+  const { backend } = await renderFiles()
+  await openPicture('Plan.png')
+
+  await applyAndFlush(() => backend.deleteDocument(ITEM_PATH))
+
+  expect(screen.getByText('This item was deleted')).toBeOnTheScreen()
+  expect(screen.queryByRole('image', { name: 'Plan.png' })).toBeNull()
+})
+
+test('keeps showing the user’s unsent picture when its item is deleted', async () => {
+  const { backend, device } = await renderFiles()
+  device.mediaPicker.setNextPick(createPhotoPick(device))
+  await pressControl('Library')
+  await openPicture('Truss.jpg')
+
+  await applyAndFlush(() => backend.deleteDocument(ITEM_PATH))
+
+  expect(screen.getByRole('image', { name: 'Truss.jpg' })).toBeOnTheScreen()
+})
