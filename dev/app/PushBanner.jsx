@@ -8,7 +8,7 @@ import Constants from 'expo-constants'
 
 const DISPLAY_DURATION_MS = 8000
 
-function BannerCard({ notification: { title, body }, onPress }) {
+function BannerCard({ notification: { title, body }, ...pressableProps }) {
   const styles = createStyles(useColorScheme() === 'dark' ? darkPalette : lightPalette)
   const progress = useEntranceAnimation()
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [-80, 0] })
@@ -18,8 +18,8 @@ function BannerCard({ notification: { title, body }, onPress }) {
       <Pressable
         accessibilityRole="button"
         accessibilityLabel={`Push: ${title}. ${body}`}
-        onPress={onPress}
         style={styles.card}
+        {...pressableProps}
       >
         <Image source={appIcon} style={styles.icon} />
         <View style={styles.content}>
@@ -40,21 +40,32 @@ function BannerCard({ notification: { title, body }, onPress }) {
 
 export default function PushBanner({ push }) {
   const [notification, setNotification] = useState(null)
+  const [isHovered, setIsHovered] = useState(false)
 
   useEffect(() => push.onPresent(setNotification), [push])
 
   useEffect(() => {
-    if (!notification) return undefined
+    if (!notification || isHovered) return undefined
     const timer = setTimeout(() => setNotification(null), DISPLAY_DURATION_MS)
     return () => clearTimeout(timer)
-  }, [notification])
+  }, [notification, isHovered])
 
   function openNotification() {
     setNotification(null)
+    setIsHovered(false)
     push.emitOpen(notification.data)
   }
 
-  return notification && <BannerCard notification={notification} onPress={openNotification} />
+  return (
+    notification && (
+      <BannerCard
+        notification={notification}
+        onPress={openNotification}
+        onHoverIn={() => setIsHovered(true)}
+        onHoverOut={() => setIsHovered(false)}
+      />
+    )
+  )
 }
 
 function createStyles(palette) {

@@ -15,3 +15,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -79,9 +79,9 @@ export const fileStorage = {
     deleteIfPresent(resolveDirectory(path))
   },
 
+  /** Uses `info` because `Directory.list` creates a native object for every entry. */
   async list(directoryPath) {
-    const directory = resolveDirectory(directoryPath)
-    return directory.exists ? directory.list().map((entry) => entry.name) : []
+    return resolveDirectory(directoryPath).info().files ?? []
   },
 
   /** Sends the file as the body of a PUT request. Only `signal` ends a request that gets no response. */

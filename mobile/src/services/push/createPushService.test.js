@@ -1,4 +1,5 @@
 // Tests PushService's permission, taps and reminder against expo-notifications' interface.
+import '../../../../tests/support/native/androidChannelModules.js'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { createPushService } from './createPushService.js'

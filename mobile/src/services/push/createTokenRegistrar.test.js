@@ -1,4 +1,5 @@
 // Tests the DeviceRegistration documents that result from the phone's native push token.
+import '../../../../tests/support/native/androidChannelModules.js'
 import { isRunningInExpoGo } from 'expo'
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application'
 import * as Notifications from 'expo-notifications'
@@ -132,4 +133,15 @@ test('unregister invalidates the token and clears shown notifications even when 
 
   expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1)
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1)
+})
+
+test('unregister resolves after five seconds when neither the server nor the push gateway answers', async () => {
+  database.deleteDocument.mockReturnValueOnce(new Promise(() => {}))
+  Notifications.unregisterForNotificationsAsync.mockReturnValueOnce(new Promise(() => {}))
+  const onResolve = jest.fn()
+
+  registrar.unregister(OWNER).then(onResolve)
+  await jest.advanceTimersByTimeAsync(5000)
+
+  expect(onResolve).toHaveBeenCalledTimes(1)
 })
