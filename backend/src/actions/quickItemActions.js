@@ -1,10 +1,9 @@
 // Handlers of the actions that create and delete a quick item.
-import { AppError, assertWithinLimit, getNextVersionFields, hasCompletion } from '@rigday/domain'
+import { AppError, assertWithinLimit, getNextVersionFields, hasCompletion, NEW_ITEM_FIELDS } from '@rigday/domain'
 import { Timestamp } from 'firebase-admin/firestore'
 import { getCollection, getItemReference, getItemSubcollection, getTombstoneReference } from '../services/documents.js'
 import { matchFields } from '../services/matchFields.js'
 import { requireMembers } from './assignmentActions.js'
-import { EMPTY_COMPLETION_FIELDS } from './statusActions.js'
 
 /**
  * An item with a deleted item's id would expose the records that outlive it, possibly to another event. The Activity
@@ -54,20 +53,13 @@ export async function createQuickItem(context) {
   transaction.set(counter.ref, { quickItemCount })
   const versionFields = getNextVersionFields({ version: 0 }, writerId)
   transaction.create(getItemReference(action.itemId), {
+    ...NEW_ITEM_FIELDS,
     ...action.payload,
     ...versionFields,
-    ...EMPTY_COMPLETION_FIELDS,
     eventId: action.eventId,
     itemNumber: `Q${quickItemCount}`,
     startsAt: toNullableTimestamp(action.payload.startsAt),
     endsAt: toNullableTimestamp(action.payload.endsAt),
-    description: null,
-    status: 'todo',
-    blockedReason: null,
-    needsAttention: false,
-    hasBeenCompleted: false,
-    checklistDoneCount: 0,
-    checklistTotalCount: 0,
     source: 'onsite',
     createdBy: action.userId,
     updatedBy: action.userId,

@@ -1,16 +1,8 @@
 // Handlers of the actions that change an item's status or attention flag.
-import { AppError, canChangeStatus, REOPENED_STATUS } from '@rigday/domain'
+import { AppError, canChangeStatus, EMPTY_COMPLETION_FIELDS, REOPENED_STATUS } from '@rigday/domain'
 import { getEventReference } from '../services/documents.js'
 import { createFile } from './fileActions.js'
 import { updateItem } from './updateItem.js'
-
-export const EMPTY_COMPLETION_FIELDS = {
-  completedAt: null,
-  completedBy: null,
-  completionNote: null,
-  completionPhotoFileId: null,
-  completionThumbnailKey: null,
-}
 
 function createTransitionError(from, to) {
   return new AppError('invalid_transition', `The action cannot change status from ${from} to ${to}`, { from, to })

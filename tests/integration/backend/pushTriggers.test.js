@@ -1,8 +1,12 @@
 // The triggers on notifications and device registrations.
 import { randomUUID } from 'node:crypto'
-import { handleNotificationCreated } from '../../../backend/src/triggers/handleNotificationCreated.js'
+import { jest } from '@jest/globals'
 import { handleRegistrationWritten } from '../../../backend/src/triggers/handleRegistrationWritten.js'
 import { captureWrite, createTestUser, event, firestore, lead, readRecords } from './support/isolatedBackend.js'
+
+// The Functions logger keeps the `console.error` that exists when it loads.
+const logError = jest.spyOn(console, 'error').mockReturnValue(undefined)
+const { handleNotificationCreated } = await import('../../../backend/src/triggers/handleNotificationCreated.js')
 
 let user
 let deviceToken
@@ -65,13 +69,14 @@ describe('notification created', () => {
     expect(await deliverNotification({ delayMs: 2 * 3_600_000 })).toEqual([])
   })
 
-  test('a failed push keeps the notification and the registration, and does not stop other devices', async () => {
+  test('a failed push is logged, deletes nothing and does not stop other devices', async () => {
     await registerDevice(user, 'tablet-token', 'tablet')
     const respond = (token) => (token === deviceToken ? Promise.reject(new Error('Simulated outage')) : acceptPush())
 
     expect(await deliverNotification({ respond })).toEqual(['tablet-token'])
     expect(await readRecords('notifications', { userId: user.id })).toHaveLength(1)
     expect(await readRegistrations()).toHaveLength(2)
+    expect(logError).toHaveBeenCalledWith(expect.stringContaining('Simulated outage'))
   })
 
   test('deletes the registration of an unregistered token', async () => {
