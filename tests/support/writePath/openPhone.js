@@ -43,11 +43,16 @@ export async function openPhone(user, { device = createMemoryDevice(), modifySer
     await client.start()
   }
 
-  function assertItemLoaded({ eventId, id }) {
+  async function assertItemLoaded({ eventId, id }) {
+    const { isOnline } = await device.network.getState()
+    const pendingStates = isOnline ? ['loading', 'unavailable', 'error'] : ['loading']
     const loadStates = phone.select(selectItem, eventId, id)
       ? SECTIONS.map((section) => phone.select(selectSectionState, id, section).loadState)
       : [phone.select(selectItemLoadState, eventId, id)]
-    assert.ok(!loadStates.includes('loading'), `Item ${id} has the load states ${loadStates}`)
+    assert.ok(
+      !loadStates.some((loadState) => pendingStates.includes(loadState)),
+      `Item ${id} has the load states ${loadStates}`,
+    )
   }
 
   const phone = {

@@ -3,47 +3,28 @@ import { AppError, actionRequestSchema, parseInput } from '@rigday/domain'
 import pTimeout from 'p-timeout'
 import { isEventAction } from '../../store/queuedActions.js'
 import { uploadEnded, uploadProgressed } from '../../store/queueSlice.js'
+import { runTransfer } from '../runTransfer.js'
 import { sendOwnerWrite } from './sendOwnerWrite.js'
 
 const REQUEST_TIMEOUT_MS = 20_000
-const UPLOAD_INACTIVITY_TIMEOUT_MS = 30_000
 // An unchanged value does not change the state, so this bounds the renders that one upload causes.
 const PROGRESS_STEP_COUNT = 100
 
 export function createTransport({ services, store, installationId }) {
   async function uploadFile({ id: actionId, eventId, itemId, payload }, signal) {
-    const controller = new AbortController()
-    const abortUpload = () => controller.abort()
-    let inactivityTimer
-
-    function recordProgress(fraction) {
-      if (controller.signal.aborted) return
-      clearTimeout(inactivityTimer)
-      inactivityTimer = setTimeout(abortUpload, UPLOAD_INACTIVITY_TIMEOUT_MS)
-      store.dispatch(
-        uploadProgressed({ actionId, fraction: Math.round(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT }),
-      )
+    function upload(options) {
+      options.onProgress(0)
+      return services.mediaStore.upload(payload.file, { ...options, eventId, itemId })
     }
 
-    signal.addEventListener('abort', abortUpload)
+    function storeProgress(fraction) {
+      const roundedFraction = Math.round(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT
+      store.dispatch(uploadProgressed({ actionId, fraction: roundedFraction }))
+    }
+
     try {
-      recordProgress(0)
-      const options = { eventId, itemId, signal: controller.signal, onProgress: recordProgress }
-      await pTimeout(services.mediaStore.upload(payload.file, options), {
-        milliseconds: Infinity,
-        signal: controller.signal,
-      })
-    } catch (error) {
-      const hasTimedOut = controller.signal.aborted && !signal.aborted
-      if (!hasTimedOut) throw error
-      throw new AppError(
-        'network',
-        `The upload of action ${actionId} was inactive for ${UPLOAD_INACTIVITY_TIMEOUT_MS} ms`,
-      )
+      await runTransfer(upload, { signal, onProgress: storeProgress })
     } finally {
-      clearTimeout(inactivityTimer)
-      // Also makes recordProgress ignore a late event.
-      abortUpload()
       store.dispatch(uploadEnded(actionId))
     }
   }

@@ -1,0 +1,60 @@
+// Command line of the soak test: npm run test:soak -- [--actions COUNT] [--seed SEED]
+import { parseArgs } from 'node:util'
+import { parseInput } from '@rigday/domain'
+import * as v from 'valibot'
+import { runScenario } from './runScenario.js'
+import { sampleScenario } from './sampleScenario.js'
+
+// The emulator resends a listener's whole result on each change, so many small events run faster than a large one.
+const ACTIONS_PER_SCENARIO = 250
+// While one scenario waits for a reconnect or a pause, the others keep the emulator busy.
+const WORKER_COUNT = 3
+const FAULT_NAMES = ['lost', 'duplicated', 'diverged']
+
+const integerSchema = v.pipe(v.string(), v.digits(), v.transform(Number), v.safeInteger())
+const optionsSchema = v.object({ actions: v.pipe(integerSchema, v.minValue(1)), seed: integerSchema })
+
+function readOptions() {
+  const options = { actions: { type: 'string', default: '10000' }, seed: { type: 'string', default: '1' } }
+  return parseInput(optionsSchema, parseArgs({ options }).values)
+}
+
+function formatCounts(values) {
+  const countValue = (value) => values.filter((otherValue) => otherValue === value).length
+  return [...new Set(values)]
+    .sort()
+    .map((value) => `${value}:${countValue(value)}`)
+    .join(' ')
+}
+
+async function runScenarios(steps) {
+  const remainingSteps = [...steps]
+  const scenarioCount = Math.ceil(steps.length / ACTIONS_PER_SCENARIO)
+  const results = []
+
+  async function runWorker() {
+    while (remainingSteps.length > 0) {
+      const result = await runScenario(remainingSteps.splice(0, ACTIONS_PER_SCENARIO))
+      results.push(result)
+      console.log(`Finished scenario ${results.length} of ${scenarioCount}`)
+      for (const name of [...FAULT_NAMES, 'reportedErrors']) {
+        for (const finding of result[name]) console.log(`${name}:`, finding)
+      }
+    }
+  }
+
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker))
+  return results
+}
+
+const { actions: actionCount, seed } = readOptions()
+console.log(`Running ${actionCount} actions with seed ${seed}`)
+const results = await runScenarios(sampleScenario({ seed, actionCount }))
+
+const collectValues = (name) => results.flatMap((result) => result[name])
+const actions = collectValues('actions')
+console.log(`Kinds: ${formatCounts(actions.map(({ kind }) => kind))}`)
+console.log(`Outcomes: ${formatCounts(actions.map(({ failureReason }) => failureReason ?? 'sent'))}`)
+console.log(`Duration: ${Math.round(process.uptime())} s`)
+console.log(['actions', ...FAULT_NAMES].map((name) => `${name}=${collectValues(name).length}`).join(' '))
+process.exitCode = [...FAULT_NAMES, 'reportedErrors'].some((name) => collectValues(name).length > 0) ? 1 : 0

@@ -1,0 +1,21 @@
+// Generates the steps of a scenario from a seed. Network timing is real, so a seed fixes the steps but not their outcome.
+import * as fc from 'fast-check'
+import { DISTURBANCES } from './disturbances.js'
+import { USER_ACTIONS } from './userActions.js'
+
+function chooseByWeight(definitionsByName) {
+  const entries = Object.entries(definitionsByName)
+  return fc.oneof(...entries.map(([name, { weight }]) => ({ arbitrary: fc.constant(name), weight })))
+}
+
+// A step is one disturbance and then one action. `phoneIndex` and `choice` are reduced modulo the number of options.
+const stepArbitrary = fc.record({
+  phoneIndex: fc.nat(),
+  disturbance: chooseByWeight(DISTURBANCES),
+  kind: chooseByWeight(USER_ACTIONS),
+  choice: fc.nat(),
+})
+
+export function sampleScenario({ seed, actionCount }) {
+  return fc.sample(stepArbitrary, { seed, numRuns: actionCount, unbiased: true })
+}
