@@ -49,6 +49,9 @@ export async function checkConvergence(phone, { eventId, readableItems, timeoutM
   const check = (assertCondition) =>
     waitUntil(assertCondition, { timeoutMs }).catch((error) => differences.push(error.message))
 
+  // The emulator can miss a write that races with a listener's registration. A new connection registers them again.
+  await phone.services.database.reconnect()
+
   await check(async () => assert.equal((await phone.readStoredActions()).length, 0, 'The stored queue is not empty'))
   await check(async () => assert.equal((await phone.listStagedFileIds()).length, 0, 'A staged file was not deleted'))
   await check(() =>

@@ -57,4 +57,6 @@ console.log(`Kinds: ${formatCounts(actions.map(({ kind }) => kind))}`)
 console.log(`Outcomes: ${formatCounts(actions.map(({ failureReason }) => failureReason ?? 'sent'))}`)
 console.log(`Duration: ${Math.round(process.uptime())} s`)
 console.log(['actions', ...FAULT_NAMES].map((name) => `${name}=${collectValues(name).length}`).join(' '))
-process.exitCode = [...FAULT_NAMES, 'reportedErrors'].some((name) => collectValues(name).length > 0) ? 1 : 0
+const hasFindings = [...FAULT_NAMES, 'reportedErrors'].some((name) => collectValues(name).length > 0)
+// The SDK's timeouts of interrupted requests would keep the process alive for another minute.
+process.exit(hasFindings ? 1 : 0)

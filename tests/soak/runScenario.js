@@ -68,7 +68,7 @@ async function drainQueue(phone, ledger) {
   )
 }
 
-/** Returns the ledger's `actions`, the `lost`, `duplicated` and `diverged` findings, and the phones' `reportedErrors`. */
+/** Returns the arrays `actions`, `lost`, `duplicated`, `diverged` and `reportedErrors`. */
 export async function runScenario(steps, { roles = DEFAULT_ROLES, modifyServices, convergenceTimeoutMs } = {}) {
   const scenario = await createScenarioData(roles, modifyServices)
   const { eventId, phones, ledger } = scenario

@@ -1,4 +1,4 @@
-// Generates the steps of a scenario from a seed. Network timing is real, so a seed fixes the steps but not their outcome.
+// Generates the steps of a scenario from a seed. Their outcome also depends on network timing.
 import * as fc from 'fast-check'
 import { DISTURBANCES } from './disturbances.js'
 import { USER_ACTIONS } from './userActions.js'

@@ -1,14 +1,12 @@
 // The values that each kind of action assigns to its record. Applying an action twice equals applying it once.
-import { getStorageKey, isVersionedAction, REOPENED_STATUS } from '@rigday/domain'
+import {
+  EMPTY_COMPLETION_FIELDS,
+  getStorageKey,
+  isVersionedAction,
+  NEW_ITEM_FIELDS,
+  REOPENED_STATUS,
+} from '@rigday/domain'
 import { isConfirmed, isCreation, isDeletion } from './queuedActions.js'
-
-const NO_COMPLETION = {
-  completedAt: null,
-  completedBy: null,
-  completionNote: null,
-  completionPhotoFileId: null,
-  completionThumbnailKey: null,
-}
 
 function getStorageKeys({ eventId, itemId, userId, payload: { file } }) {
   const keyParts = { eventId, itemId, uploaderId: userId, fileId: file.id }
@@ -35,23 +33,7 @@ function getCompletionFields(action) {
 }
 
 function getQuickItemFields({ eventId, itemId, userId, payload }) {
-  return {
-    ...payload,
-    ...NO_COMPLETION,
-    id: itemId,
-    eventId,
-    itemNumber: null,
-    description: null,
-    status: 'todo',
-    blockedReason: null,
-    needsAttention: false,
-    hasBeenCompleted: false,
-    checklistDoneCount: 0,
-    checklistTotalCount: 0,
-    createdBy: userId,
-    source: 'onsite',
-    version: 1,
-  }
+  return { ...NEW_ITEM_FIELDS, ...payload, id: itemId, eventId, itemNumber: null, createdBy: userId, source: 'onsite' }
 }
 
 function getFileFields(action) {
@@ -79,7 +61,7 @@ const FIELD_GETTERS = {
     blockedReason: status === 'blocked' ? blockedReason : null,
   }),
   completeItem: getCompletionFields,
-  reopenItem: () => ({ ...NO_COMPLETION, status: REOPENED_STATUS }),
+  reopenItem: () => ({ ...EMPTY_COMPLETION_FIELDS, status: REOPENED_STATUS }),
   assignItem: ({ payload }) => ({ assigneeIds: payload.assigneeIds }),
   setNeedsAttention: ({ payload }) => ({ needsAttention: payload.needsAttention }),
   createQuickItem: getQuickItemFields,

@@ -34,7 +34,7 @@ function addSyncState(record, actions) {
   return { ...record, syncState: unsentAction.failure ? 'failed' : 'pending', actionId: unsentAction.id }
 }
 
-export const getOptimisticRecord = weakMapMemoize((storedRecord, ...actions) =>
+const getOptimisticRecord = weakMapMemoize((storedRecord, ...actions) =>
   addSyncState(applyActions(storedRecord, actions), actions),
 )
 

@@ -1,4 +1,4 @@
-// What the screens show: stored server state plus the queue. A record keeps its identity until it or its actions change.
+// What the screens show: stored server state plus the queue. Unchanged records keep their identity.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { mergeItems } from './itemOrder.js'
 import { applyActions, getOptimisticItem, getOptimisticRecords } from './optimisticRecords.js'

@@ -2,7 +2,6 @@
 import { createAttachments } from './writePath/createAttachments.js'
 import { createDrafts } from './writePath/createDrafts.js'
 import { createQueue } from './writePath/createQueue.js'
-import { createScopedStore } from './writePath/createScopedStore.js'
 import { watchUnsentReminder } from './writePath/watchUnsentReminder.js'
 
 /** `refreshItem(eventId, itemId, sections)` reads the item and those sections from the server into stored data. */
@@ -11,7 +10,8 @@ export function createWritePath({ services, store, userId, installationId, refre
   const stopSignal = stopController.signal
   const context = {
     services,
-    store: createScopedStore(store, stopSignal),
+    // Work that outlives the session must not reach the next user's state.
+    store: { ...store, dispatch: (action) => stopSignal.aborted || store.dispatch(action) },
     userId,
     installationId,
     refreshItem,
@@ -40,7 +40,7 @@ export function createWritePath({ services, store, userId, installationId, refre
       stopSignal.addEventListener('abort', watchUnsentReminder(context))
     },
 
-    /** After this call nothing is sent, stored, deleted or dispatched. Stored data stays for the user's next session. */
+    /** Nothing is sent, stored, deleted or dispatched afterwards. Stored data stays for the user's next session. */
     stop: () => stopController.abort(),
   }
 }

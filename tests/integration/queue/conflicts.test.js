@@ -33,7 +33,7 @@ test('a start, a tick and a completion made offline apply in order with no confl
   expect(versionsByType).toStrictEqual({ status_changed: 2, checklist: undefined, completed: 3 })
 })
 
-test("a teammate's change meanwhile shows as a conflict that names them, and one Retry applies everything", async () => {
+test("a teammate's change shows as a conflict that names them, and one Retry applies everything", async () => {
   const crew = await createCrew()
   await queueWorkOffline(crew)
   const teammatePhone = await crew.openTeammatePhone()

@@ -89,6 +89,7 @@ test.each([-millisecondsInDay, millisecondsInDay])(
 
     const { completedAt, updatedAt } = await readItem()
     expect((updatedAt - completedAt) / millisecondsInHour).toBeCloseTo(1, 1)
+    await phone.openItem(item)
     await updateTestItem(item, { status: 'in_progress' })
     await waitUntil(() => expect(phone.getItem().status).toBe('in_progress'))
   },

@@ -4,7 +4,12 @@ import { AppError } from '@rigday/domain'
 import { createMemoryDevice } from '../../../dev/fakes/createMemoryDevice.js'
 import { selectItem } from '../../../mobile/src/store/optimisticSelectors.js'
 import { selectUnsentActions } from '../../../mobile/src/store/queueSelectors.js'
-import { selectItemLoadState, selectSectionState } from '../../../mobile/src/store/storedSelectors.js'
+import {
+  selectIsOnline,
+  selectItemSource,
+  selectReadStatus,
+  selectStoredItem,
+} from '../../../mobile/src/store/storedSelectors.js'
 import { createHeadlessClient } from '../headlessClient.js'
 import { waitUntil } from '../waitUntil.js'
 import { listStagedFileIds, readStoredActions, stageTestPhoto } from './deviceStorage.js'
@@ -43,16 +48,15 @@ export async function openPhone(user, { device = createMemoryDevice(), modifySer
     await client.start()
   }
 
-  async function assertItemLoaded({ eventId, id }) {
-    const { isOnline } = await device.network.getState()
-    const pendingStates = isOnline ? ['loading', 'unavailable', 'error'] : ['loading']
-    const loadStates = phone.select(selectItem, eventId, id)
-      ? SECTIONS.map((section) => phone.select(selectSectionState, id, section).loadState)
-      : [phone.select(selectItemLoadState, eventId, id)]
-    assert.ok(
-      !loadStates.some((loadState) => pendingStates.includes(loadState)),
-      `Item ${id} has the load states ${loadStates}`,
-    )
+  /** Online, the listeners must be live, because the emulator can miss a write that races with their registration. */
+  function assertItemLoaded({ eventId, id }) {
+    const sections = phone.select(selectStoredItem, eventId, id) ? SECTIONS : []
+    const statuses = [
+      phone.select(selectReadStatus, phone.select(selectItemSource, eventId), eventId),
+      ...sections.map((section) => phone.select(selectReadStatus, section, id)),
+    ]
+    const isLoaded = (status) => (phone.select(selectIsOnline) ? status === 'live' : status && status !== 'restoring')
+    assert.ok(statuses.every(isLoaded), `The reads of item ${id} have the statuses ${statuses}`)
   }
 
   const phone = {

@@ -28,7 +28,7 @@ function getRecordFields(state, action) {
   return { recordLabel: null }
 }
 
-/** `input` has the action's `id`, `sequence`, `userId`, `createdAt` and what the screen passed. Throws `invalid_input`. */
+/** `input` is what the screen passed plus `id`, `sequence`, `userId` and `createdAt`. Throws `invalid_input`. */
 export function buildAction(state, input) {
   const { kind, eventId = null, itemId = null } = input
   const payload = parseInput(PAYLOAD_SCHEMAS[kind], input.payload ?? {})

@@ -26,10 +26,6 @@ export function createActionRepository({ services, store, userId, stopSignal, re
     stopSignal,
   })
   const runSerially = pLimit(1)
-  const serialize =
-    (operation) =>
-    (...parameters) =>
-      runSerially(operation, ...parameters)
   // Order comes from a counter because the phone's clock can jump.
   let lastSequence = 0
 
@@ -100,10 +96,10 @@ export function createActionRepository({ services, store, userId, stopSignal, re
   }
 
   return {
-    loadActions: serialize(loadActions),
-    addAction: serialize(addAction),
-    replaceActions: serialize(replaceActions),
-    confirmAction: serialize(confirmAction),
-    removeAction: serialize(removeAction),
+    loadActions: () => runSerially(loadActions),
+    addAction: (input) => runSerially(addAction, input),
+    replaceActions: (getReplacements) => runSerially(replaceActions, getReplacements),
+    confirmAction: (actionId, reply) => runSerially(confirmAction, actionId, reply),
+    removeAction: (actionId) => runSerially(removeAction, actionId),
   }
 }

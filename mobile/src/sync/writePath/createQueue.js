@@ -61,6 +61,7 @@ export function createQueue(context, attachments) {
 
   /** Behind a captive portal the phone reports a network throughout, and only the listeners notice the reconnect. */
   function watchReconnects() {
+    // runWhile calls the function that an effect returns when its condition ends.
     const sendWhenEnded = (selectIsOffline) => runWhile(store, selectIsOffline, () => sendImmediately)
     return combineStops(
       sendWhenEnded((state) => !selectIsOnline(state)),

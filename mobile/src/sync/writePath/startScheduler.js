@@ -10,7 +10,7 @@ const MAX_REQUEST_COUNT = 20
 // The transactions of one item contend for its document, so more of them at once only cause aborts.
 const MAX_REQUEST_COUNT_PER_ITEM = 3
 
-/** Awaits `onReply(action, reply)` or `onError(action, error)` unless an attempt is aborted. Returns the stop function. */
+/** Returns the stop function. An attempt ends when `onReply(action, reply)` or `onError(action, error)` resolves. */
 export function startScheduler(context, { onReply, onError }) {
   const { services, store, stopSignal, reportError } = context
   const transport = createTransport(context)
