@@ -7,7 +7,7 @@ import { useStyles } from '../../hooks/useStyles.js'
 import { hasNowLine } from '../../store/board/schedule.js'
 import BoardList from './BoardList.jsx'
 
-const COLUMN_PADDING = spacing.xs
+const COLUMN_PADDING = 5
 const EDGE_PADDING = spacing.lg - COLUMN_PADDING
 const COLUMN_WIDTHS = { minimum: 216, scrolling: 310, maximum: 440 }
 const VIEWABILITY = { itemVisiblePercentThreshold: 50 }

@@ -3,7 +3,10 @@ import { createContext, useContext } from 'react'
 
 export const BoardContext = createContext(null)
 
-/** Returns `{ eventId, timeZone, nowMs, grouping, changeTracker }`. No item change alters it, since every card reads it. */
+/**
+ * Returns `{ eventId, timeZone, nowMs, grouping, hasNarrowCards, changeTracker }`.
+ * Every card reads it, so it must hold nothing that changes with an item.
+ */
 export function useBoard() {
   return useContext(BoardContext)
 }

@@ -6,10 +6,13 @@ import NotificationBell from '../../components/NotificationBell.jsx'
 import ScreenHeader from '../../components/ScreenHeader.jsx'
 import { maxFontScales, radii } from '../../constants/theme.js'
 import { useAnnouncement } from '../../hooks/useAnnouncement.js'
+import { useLargeText } from '../../hooks/useLargeText.js'
 import { useNow } from '../../hooks/useNow.js'
 import { useStyles } from '../../hooks/useStyles.js'
 import { selectBoardConnection, selectEvent } from '../../store/storedSelectors.js'
 import { formatTime, formatZoneName } from '../../utils/eventTime.js'
+
+const NO_BREAK_SPACE = '\u00A0'
 
 const CONNECTION_APPEARANCE = {
   connecting: { label: 'Connecting', tone: 'neutral' },
@@ -21,14 +24,18 @@ const CONNECTION_APPEARANCE = {
 export default function BoardHeader({ eventId, isLoaded = true, children }) {
   const styles = useStyles(createStyles)
   const nowMs = useNow()
+  const isLargeText = useLargeText()
   const event = useSelector((state) => selectEvent(state, eventId))
   const connection = useSelector((state) => selectBoardConnection(state, eventId))
   const { label, tone } = CONNECTION_APPEARANCE[connection]
-  useAnnouncement(isLoaded && connection === 'offline' ? label : null)
+  const isOffline = connection === 'offline'
+  useAnnouncement(isLoaded && isOffline ? label : null)
 
   if (!event) return <ScreenHeader isFullWidth />
 
-  const localTime = `${formatTime(nowMs, event.timeZone)} ${formatZoneName(nowMs, event.timeZone)}`
+  // The offline label and large text leave no room for the zone. Where the time does not fit either, it wraps whole.
+  const time = formatTime(nowMs, event.timeZone).replace(' ', NO_BREAK_SPACE)
+  const localTime = isOffline || isLargeText ? time : `${time} ${formatZoneName(nowMs, event.timeZone)}`
   const indicatorWithTime = (
     <>
       {connection === 'live' && (
@@ -39,13 +46,18 @@ export default function BoardHeader({ eventId, isLoaded = true, children }) {
       <AppText variant="captionStrong" tone={tone} maxFontSizeMultiplier={maxFontScales.fixedBar}>
         {label}
       </AppText>
-      {connection === 'offline' ? '\n' : ' · '}
+      {isOffline ? '  ' : ' · '}
       {localTime}
     </>
   )
 
   return (
-    <ScreenHeader isFullWidth title={event.name} subtitle={isLoaded ? indicatorWithTime : localTime}>
+    <ScreenHeader
+      isFullWidth
+      title={event.name}
+      subtitleLineCount={2}
+      subtitle={isLoaded ? indicatorWithTime : localTime}
+    >
       {children}
       <NotificationBell />
     </ScreenHeader>

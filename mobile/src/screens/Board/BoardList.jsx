@@ -10,7 +10,7 @@ import BoardCard from './card/BoardCard.jsx'
 import GroupHeader from './GroupHeader.jsx'
 import NowLine from './NowLine.jsx'
 
-const NOW_LINE_VIEW_POSITION = 0.45
+const NOW_LINE_VIEW_POSITION = 0.5
 // With this on, a card that arrives at the top of the list lands above the visible area.
 const CONTENT_POSITION = { disabled: true }
 
@@ -79,29 +79,34 @@ export default function BoardList({
     )
   }
 
+  // On a phone, FlashList 2.0 misplaces sticky headers and scroll targets unless it is at the top of its parent.
   return (
-    <FlashList
-      ref={listRef}
-      testID="board-list"
-      data={rows}
-      keyExtractor={getRowId}
-      getItemType={getRowType}
-      renderItem={renderRow}
-      stickyHeaderIndices={headerIndexes}
-      ListHeaderComponent={<View style={styles.listHeader}>{header}</View>}
-      ListFooterComponent={footer}
-      contentContainerStyle={{ paddingBottom: bottomPadding }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={CONTENT_POSITION}
-      onLoad={() => setScrollTarget({ rowId: NOW_LINE_ROW.id, viewPosition: NOW_LINE_VIEW_POSITION })}
-      onViewableItemsChanged={onVisibleGroupsChange && reportVisibleGroups}
-    />
+    <View style={styles.frame}>
+      <FlashList
+        ref={listRef}
+        testID="board-list"
+        data={rows}
+        keyExtractor={getRowId}
+        getItemType={getRowType}
+        renderItem={renderRow}
+        stickyHeaderIndices={headerIndexes}
+        ListHeaderComponent={<View style={styles.listHeader}>{header}</View>}
+        ListFooterComponent={footer}
+        contentContainerStyle={{ paddingBottom: bottomPadding }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        onLoad={() => setScrollTarget({ rowId: NOW_LINE_ROW.id, viewPosition: NOW_LINE_VIEW_POSITION })}
+        onViewableItemsChanged={onVisibleGroupsChange && reportVisibleGroups}
+      />
+    </View>
   )
 }
 
 const createStyles = (palette) =>
   StyleSheet.create({
-    listHeader: { paddingBottom: 2 },
+    frame: { flex: 1 },
+    // With no gap above the first header, FlashList draws its sticky copy over it before any scrolling.
+    listHeader: { paddingBottom: 1 },
     headerRow: { backgroundColor: palette.background },
   })

@@ -37,7 +37,13 @@ export default function GroupHeader({ group, isCollapsed, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.sm,
+  },
   text: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   title: { flexShrink: 1 },
   caption: { flexShrink: 0 },

@@ -18,11 +18,13 @@ import FilterButtons from './filters/FilterButtons.jsx'
 import NoMatches from './NoMatches.jsx'
 import OfflineSaveBanner from './offline/OfflineSaveBanner.jsx'
 import OfflineSaveButton from './offline/OfflineSaveButton.jsx'
+import { useBoardLayout } from './useBoardLayout.js'
 import { useBoardQuery } from './useBoardQuery.js'
 import { useChangeTracker } from './useChangeTracker.js'
 
 export default function LoadedBoard({ eventId, member }) {
   const items = useSelector((state) => selectItems(state, eventId))
+  const { hasNarrowCards } = useBoardLayout()
   const changeTracker = useChangeTracker(eventId)
   const { query, searchInput, canFilter, changeSearchInput, setFilters, setGrouping } = useBoardQuery(eventId, member)
   const { searchText, filters, grouping, timeZone, nowMs } = query
@@ -30,8 +32,8 @@ export default function LoadedBoard({ eventId, member }) {
   const hasMatches = groups.some((group) => group.items.length > 0)
 
   const board = useMemo(
-    () => ({ eventId, timeZone, nowMs, grouping, changeTracker }),
-    [eventId, timeZone, nowMs, grouping, changeTracker],
+    () => ({ eventId, timeZone, nowMs, grouping, hasNarrowCards, changeTracker }),
+    [eventId, timeZone, nowMs, grouping, hasNarrowCards, changeTracker],
   )
 
   // Each query gets a new list, so that no match is hidden by an earlier scroll position or a collapsed group.

@@ -5,9 +5,12 @@ import PressableScale from '../../components/PressableScale.jsx'
 import { STATUS_APPEARANCE } from '../../constants/statuses.js'
 import { maxFontScales, radii, spacing } from '../../constants/theme.js'
 import { useTheme } from '../../context/ThemeContext.js'
+import { useLargeText } from '../../hooks/useLargeText.js'
 
 export default function StatusCounts({ groups, onSelect }) {
   const { palette } = useTheme()
+  // At a large text size, "In progress" needs more than a quarter of the row.
+  const flexBasis = useLargeText() ? 'auto' : 0
 
   return (
     <View style={styles.row}>
@@ -21,12 +24,12 @@ export default function StatusCounts({ groups, onSelect }) {
             accessibilityHint="Scrolls to these items"
             disabled={itemCount === 0}
             onPress={() => onSelect(group)}
-            style={[styles.tile, { backgroundColor: palette.tones[tone].tint }]}
+            style={[styles.tile, { flexBasis, backgroundColor: palette.tones[tone].tint }]}
           >
             <AppText variant="heading" tone={tone} maxFontSizeMultiplier={maxFontScales.fixedBar}>
               {itemCount}
             </AppText>
-            <AppText variant="label" tone={tone} maxFontSizeMultiplier={maxFontScales.fixedBar} style={styles.label}>
+            <AppText variant="label" tone={tone} maxFontSizeMultiplier={maxFontScales.fixedBar}>
               {label}
             </AppText>
           </PressableScale>
@@ -38,6 +41,5 @@ export default function StatusCounts({ groups, onSelect }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  tile: { flex: 1, alignItems: 'center', paddingTop: spacing.xs, paddingBottom: 6, borderRadius: radii.control },
-  label: { textAlign: 'center' },
+  tile: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.xs, paddingBottom: 6, borderRadius: radii.control },
 })

@@ -1,7 +1,6 @@
 // The quick item's assignees.
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
-import { Keyboard } from 'react-native'
 import { useSelector } from 'react-redux'
 import AvatarGroup from '../../components/AvatarGroup.jsx'
 import FieldSection from '../../components/FieldSection.jsx'
@@ -25,11 +24,6 @@ export default function AssigneesField({ control, eventId }) {
   const assignees = field.value.map((userId) => membersById[userId]).filter(Boolean)
   const summary = getSummary(assignees)
 
-  function openPicker() {
-    Keyboard.dismiss()
-    setIsPickerOpen(true)
-  }
-
   function saveAssignees(userIds) {
     field.onChange(userIds)
     setIsPickerOpen(false)
@@ -44,7 +38,7 @@ export default function AssigneesField({ control, eventId }) {
           leading={<AvatarGroup members={assignees} />}
           title={summary}
           accessibilityLabel={`Assignees: ${summary}`}
-          onPress={openPicker}
+          onPress={() => setIsPickerOpen(true)}
         />
       </RowGroup>
       {isPickerOpen && (

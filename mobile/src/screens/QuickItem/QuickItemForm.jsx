@@ -5,14 +5,15 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import Banner from '../../components/Banner.jsx'
 import BottomBar from '../../components/BottomBar.jsx'
 import Button from '../../components/Button.jsx'
+import FormTextField from '../../components/FormTextField.jsx'
 import { formColumn, spacing } from '../../constants/theme.js'
 import { useServices } from '../../context/ServicesContext.js'
 import { useSnackbar } from '../../context/SnackbarContext.js'
+import { useExclusiveTask } from '../../hooks/useExclusiveTask.js'
 import AssigneesField from './AssigneesField.jsx'
 import LocationField from './LocationField.jsx'
 import TagsField from './TagsField.jsx'
 import TimeWindowField from './TimeWindowField.jsx'
-import TitleField from './TitleField.jsx'
 import { useQuickItemForm } from './useQuickItemForm.js'
 
 const DISCARD_QUESTION = {
@@ -30,8 +31,9 @@ export default function QuickItemForm({ event }) {
   const eventId = event.id
   const [itemId] = useState(createId)
   const { form, addNewTag, saveItem } = useQuickItemForm(eventId, itemId)
+  const { isRunning: isSaving, runTask } = useExclusiveTask()
   const { control } = form
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful: isSaved } = form.formState
+  const { errors, isDirty, isSubmitSuccessful: isSaved } = form.formState
 
   usePreventRemove(isDirty && !isSaved, async ({ data }) => {
     if (await dialogs.confirm(DISCARD_QUESTION)) navigation.dispatch(data.action)
@@ -55,7 +57,14 @@ export default function QuickItemForm({ event }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.fields}
       >
-        <TitleField control={control} />
+        <FormTextField
+          autoFocus
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="What needs doing?"
+          returnKeyType="done"
+        />
         <LocationField control={control} eventId={eventId} />
         <TimeWindowField control={control} event={event} />
         <AssigneesField control={control} eventId={eventId} />
@@ -64,7 +73,7 @@ export default function QuickItemForm({ event }) {
       <BottomBar>
         <View style={styles.actions}>
           {errors.root && <Banner isAlert tone="error" message={errors.root.message} />}
-          <Button label="Save item" isLoading={isSubmitting || isSaved} onPress={saveItem} />
+          <Button label="Save item" isLoading={isSaving || isSaved} onPress={() => runTask(saveItem)} />
         </View>
       </BottomBar>
     </>

@@ -6,11 +6,13 @@ import IconButton from '../../components/IconButton.jsx'
 import ListRow from '../../components/ListRow.jsx'
 import { spacing } from '../../constants/theme.js'
 import { useServices } from '../../context/ServicesContext.js'
+import { useLargeText } from '../../hooks/useLargeText.js'
 import { formatDateTime } from '../../utils/eventTime.js'
 
 /** While `timeMs` is null, the picker opens at `defaultTimeMs`. */
 export default function TimeRow({ label, clearLabel, timeMs, defaultTimeMs, timeZone, nowMs, onChange }) {
   const { DateTimeDialog } = useServices()
+  const isLargeText = useLargeText()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const hasTime = timeMs !== null
   const text = hasTime ? formatDateTime(timeMs, timeZone, nowMs) : 'Add'
@@ -26,7 +28,7 @@ export default function TimeRow({ label, clearLabel, timeMs, defaultTimeMs, time
   }
 
   const valueText = (
-    <AppText variant="bodyStrong" color={hasTime ? 'text' : 'accentText'} style={styles.value}>
+    <AppText variant="bodyStrong" color={hasTime ? 'text' : 'accentText'}>
       {text}
     </AppText>
   )
@@ -36,7 +38,8 @@ export default function TimeRow({ label, clearLabel, timeMs, defaultTimeMs, time
       <ListRow
         icon="clock"
         title={label}
-        trailing={valueText}
+        subtitle={isLargeText ? text : null}
+        trailing={!isLargeText && valueText}
         accessibilityLabel={`${label}: ${text}`}
         onPress={openPicker}
         style={[styles.picker, hasTime && styles.besideButton]}
@@ -68,6 +71,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   picker: { flex: 1 },
   besideButton: { paddingRight: 0 },
-  value: { maxWidth: '62%', textAlign: 'right' },
   clearButton: { marginRight: spacing.xs },
 })

@@ -5,29 +5,26 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import AppText from '../../../components/AppText.jsx'
 import Card from '../../../components/Card.jsx'
-import StoredImage from '../../../components/StoredImage.jsx'
 import { STATUS_APPEARANCE } from '../../../constants/statuses.js'
 import { spacing } from '../../../constants/theme.js'
 import { useTheme } from '../../../context/ThemeContext.js'
 import { selectLocationsById, selectMembersById } from '../../../store/storedSelectors.js'
 import { useBoard } from '../BoardContext.js'
-import CardDetails from './CardDetails.jsx'
 import CardFooter from './CardFooter.jsx'
+import CardSummary from './CardSummary.jsx'
 import ChangeHighlight from './ChangeHighlight.jsx'
 import { getCardDetails, getCardSentence } from './describeCard.js'
 import UploadProgress from './UploadProgress.jsx'
 
-const THUMBNAIL_SIZE = 48
-
 function BoardCard({ item }) {
   const { palette } = useTheme()
   const navigation = useNavigation()
-  const { eventId, timeZone, nowMs } = useBoard()
+  const { eventId, grouping, timeZone, nowMs } = useBoard()
   const locationName = useSelector((state) => selectLocationsById(state, eventId)[item.locationId]?.name)
   const membersById = useSelector((state) => selectMembersById(state, eventId))
 
   const assignees = item.assigneeIds.map((userId) => membersById[userId]).filter(Boolean)
-  const details = getCardDetails(item, { locationName, timeZone, nowMs })
+  const details = getCardDetails(item, { locationName, grouping, timeZone, nowMs })
   const stripeColor = palette.tones[STATUS_APPEARANCE[item.status].tone].text
 
   return (
@@ -40,20 +37,7 @@ function BoardCard({ item }) {
     >
       <ChangeHighlight itemId={item.id} updatedAt={item.updatedAt} />
       <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
-      <View style={styles.summary}>
-        <View style={styles.fill}>
-          <View style={styles.titleRow}>
-            <AppText variant="cardTitle" style={styles.fill}>
-              {item.title}
-            </AppText>
-            {item.itemNumber ? <AppText variant="caption" color="textMuted">{`#${item.itemNumber}`}</AppText> : null}
-          </View>
-          <CardDetails details={details} />
-        </View>
-        {item.status === 'done' && item.completionThumbnailKey ? (
-          <StoredImage storageKey={item.completionThumbnailKey} label="Completion photo" size={THUMBNAIL_SIZE} />
-        ) : null}
-      </View>
+      <CardSummary item={item} details={details} />
       {item.status === 'blocked' && item.blockedReason ? (
         <AppText variant="caption" tone="error" numberOfLines={3} style={styles.blockedReason}>
           {item.blockedReason}
@@ -77,8 +61,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
-  summary: { flexDirection: 'row', gap: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  fill: { flex: 1 },
   blockedReason: { marginTop: spacing.xs },
 })

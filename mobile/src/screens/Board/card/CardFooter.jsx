@@ -11,29 +11,40 @@ import { getSyncLabel } from './describeCard.js'
 const MAX_TAG_COUNT = 3
 
 export default function CardFooter({ item, assignees }) {
-  const { grouping, nowMs } = useBoard()
+  const { grouping, hasNarrowCards, nowMs } = useBoard()
   const syncLabel = getSyncLabel(item)
   const omittedTagCount = item.tags.length - MAX_TAG_COUNT
 
+  const labels = (
+    <>
+      {(grouping !== 'status' || item.status === 'done') && <StatusLabel status={item.status} />}
+      {syncLabel && <Label {...syncLabel} />}
+      <LateLabel item={item} nowMs={nowMs} />
+      {item.needsAttention && <Label text="Needs attention" icon="flag" tone="warning" />}
+      {item.tags.slice(0, MAX_TAG_COUNT).map((tag, index) => (
+        // Index keys let a recycled card reuse its views.
+        <Label key={index} text={tag} />
+      ))}
+      {omittedTagCount > 0 && <Label text={`+${omittedTagCount}`} icon="tag" />}
+    </>
+  )
+
+  // A narrow card gives the labels its whole width, and the avatars follow the last one.
   return (
-    <View style={styles.footer}>
-      <View style={styles.labels}>
-        {(grouping !== 'status' || item.status === 'done') && <StatusLabel status={item.status} />}
-        {syncLabel && <Label {...syncLabel} />}
-        <LateLabel item={item} nowMs={nowMs} />
-        {item.needsAttention && <Label text="Needs attention" icon="flag" tone="warning" />}
-        {item.tags.slice(0, MAX_TAG_COUNT).map((tag, index) => (
-          // Index keys let a recycled card reuse its views.
-          <Label key={index} text={tag} />
-        ))}
-        {omittedTagCount > 0 && <Label text={`+${omittedTagCount}`} icon="tag" />}
-      </View>
-      <AvatarGroup members={assignees} />
+    <View style={[styles.row, styles.footer]}>
+      {hasNarrowCards ? labels : <View style={[styles.row, styles.besideAvatars]}>{labels}</View>}
+      {assignees.length > 0 && (
+        <View style={styles.avatars}>
+          <AvatarGroup members={assignees} />
+        </View>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 6 },
+  footer: { paddingVertical: spacing.xs },
+  besideAvatars: { flex: 1 },
+  avatars: { marginLeft: 'auto', marginVertical: -spacing.xs },
 })

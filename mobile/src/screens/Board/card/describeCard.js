@@ -1,22 +1,23 @@
 // What a card says about its item, on screen and through a screen reader.
 import { STATUS_APPEARANCE } from '../../../constants/statuses.js'
 import { formatLateness } from '../../../store/board/lateness.js'
-import { formatTimestamp } from '../../../utils/eventTime.js'
+import { formatTime, formatTimestamp } from '../../../utils/eventTime.js'
 import { formatCount, formatList } from '../../../utils/text.js'
 
 const MAX_SPOKEN_NAME_COUNT = 3
 
-function getTimeText({ startsAt, endsAt }, { timeZone, nowMs }) {
-  if (startsAt != null) return formatTimestamp(startsAt, timeZone, nowMs)
-  return endsAt == null ? null : `Ends ${formatTimestamp(endsAt, timeZone, nowMs)}`
+function getTimeText({ startsAt, endsAt }, { grouping, timeZone, nowMs }) {
+  if (startsAt == null) return endsAt == null ? null : `Ends ${formatTimestamp(endsAt, timeZone, nowMs)}`
+  // The header of a time slot already names the day.
+  return grouping === 'schedule' ? formatTime(startsAt, timeZone) : formatTimestamp(startsAt, timeZone, nowMs)
 }
 
 /** Returns the location, time and checklist progress that `item` has, each as `{ icon, text, spokenText? }`. */
-export function getCardDetails(item, { locationName, timeZone, nowMs }) {
+export function getCardDetails(item, { locationName, grouping, timeZone, nowMs }) {
   const { checklistDoneCount: doneCount, checklistTotalCount: totalCount } = item
   return [
     { icon: 'map-pin', text: locationName },
-    { icon: 'clock', text: getTimeText(item, { timeZone, nowMs }) },
+    { icon: 'clock', text: getTimeText(item, { grouping, timeZone, nowMs }) },
     {
       icon: 'check-square',
       text: totalCount > 0 && `${doneCount}/${totalCount}`,

@@ -1,6 +1,6 @@
 // Mine, which toggles the "Me" assignee filter, and the button that opens Filters.
 import { useState } from 'react'
-import { Keyboard, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import Chip from '../../../components/Chip.jsx'
 import IconButton from '../../../components/IconButton.jsx'
@@ -15,11 +15,6 @@ export default function FilterButtons({ query, onChange }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { filters } = query
   const filterCount = countFilters(filters)
-
-  function openSheet() {
-    Keyboard.dismiss()
-    setIsSheetOpen(true)
-  }
 
   function applyFilters(nextFilters) {
     onChange(nextFilters)
@@ -40,7 +35,7 @@ export default function FilterButtons({ query, onChange }) {
         icon="sliders"
         label={filterCount > 0 ? `Filters, ${filterCount} active` : 'Filters'}
         badgeCount={filterCount}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <FiltersSheet query={query} onApply={applyFilters} onClose={() => setIsSheetOpen(false)} />}
     </>
