@@ -36,7 +36,7 @@ const createStyles = (palette) =>
   StyleSheet.create({
     group: { flexDirection: 'row' },
     ring: { padding: 2, borderRadius: radii.pill, backgroundColor: palette.surface },
-    overlap: { marginLeft: -7 },
+    overlap: { marginLeft: -5 },
     remainder: {
       minWidth: AVATAR_SIZE,
       height: AVATAR_SIZE,
