@@ -9,6 +9,7 @@ import {
   attachFile,
   chooseStatus,
   createEventWithCrew,
+  getCommentField,
   openItem,
   postComment,
   pressButton,
@@ -99,6 +100,8 @@ test('Item Detail in conflict, uploading and deleted', async ({ openDevice }) =>
   await captureScreenshots(page, 'item-completion-pending')
   await removeFault()
 
+  await selectTab(page, 'Comments')
+  await getCommentField(page).fill('Point 3 needs a bridle before we go to trim.')
   await deleteTestItem(item)
   await expect(page.getByRole('heading', { name: 'This item was deleted' })).toBeVisible()
   await captureScreenshots(page, 'item-deleted')

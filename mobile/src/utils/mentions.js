@@ -18,19 +18,20 @@ function findTriggerIndexes(text) {
 /** Returns the `nameIndex` that the other functions take, with each name in `members` normalized once. */
 export function createNameIndex(members) {
   const membersByName = new Map()
-  let maxNameLength = 0
+  let maxTypedLength = 0
   for (const member of members) {
     const name = normalizeSearchText(member.displayName)
     membersByName.set(name, [...(membersByName.get(name) ?? []), member])
-    maxNameLength = Math.max(maxNameLength, name.length, member.displayName.normalize('NFD').length)
+    // A typed letter takes two characters when its accent is a combining mark.
+    maxTypedLength = Math.max(maxTypedLength, 2 * name.length)
   }
-  return { membersByName, maxNameLength }
+  return { membersByName, maxTypedLength }
 }
 
 /** Returns `{ start, end, members }` for the longest full name after the "@" at `start`, or null. */
-function matchLongestName(text, start, { membersByName, maxNameLength }) {
+function matchLongestName(text, start, { membersByName, maxTypedLength }) {
   const nameStart = start + 1
-  for (let end = Math.min(text.length, nameStart + maxNameLength); end > nameStart; end -= 1) {
+  for (let end = Math.min(text.length, nameStart + maxTypedLength); end > nameStart; end -= 1) {
     if (isWordCharacter(text[end - 1]) && isWordCharacter(text[end])) continue
 
     const members = membersByName.get(normalizeSearchText(text.slice(nameStart, end)))

@@ -1,14 +1,22 @@
 // Item Detail while the item is loading, not saved, deleted or no longer readable.
 import { useNavigation } from '@react-navigation/native'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import Button from '../../components/Button.jsx'
+import Card from '../../components/Card.jsx'
+import KeptText from '../../components/KeptText.jsx'
 import LoadStateView from '../../components/LoadStateView.jsx'
 import ScreenHeader from '../../components/ScreenHeader.jsx'
+import SectionHeading from '../../components/SectionHeading.jsx'
+import { spacing } from '../../constants/theme.js'
+import { selectDraft } from '../../store/draftsSlice.js'
 import { selectCurrentMember } from '../../store/storedSelectors.js'
+import { getNewCommentDraftKey } from './comments/commentDrafts.js'
 
-export default function ItemUnavailableView({ eventId, loadState }) {
+export default function ItemUnavailableView({ eventId, itemId, loadState }) {
   const navigation = useNavigation()
   const isMember = useSelector((state) => Boolean(selectCurrentMember(state, eventId)))
+  const commentDraft = useSelector((state) => selectDraft(state, getNewCommentDraftKey(itemId)))
   const isPermanent = loadState === 'noAccess' || loadState === 'deleted'
   const exitButtonProps = isMember
     ? { label: 'Back to the board', onPress: () => navigation.popTo('Board', { eventId }) }
@@ -17,7 +25,19 @@ export default function ItemUnavailableView({ eventId, loadState }) {
   return (
     <>
       <ScreenHeader />
-      <LoadStateView loadState={loadState}>{isPermanent && <Button {...exitButtonProps} />}</LoadStateView>
+      <LoadStateView loadState={loadState}>
+        {isPermanent && commentDraft && (
+          <Card style={styles.draft}>
+            <SectionHeading title="Your unsent comment" />
+            <KeptText text={commentDraft.text} />
+          </Card>
+        )}
+        {isPermanent && <Button {...exitButtonProps} />}
+      </LoadStateView>
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  draft: { gap: spacing.sm },
+})

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useServices } from '../../context/ServicesContext.js'
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js'
 import { confirmDiscard } from '../../utils/confirmDiscard.js'
-import { getErrorMessage } from '../../utils/errorMessages.js'
+import { getErrorMessage, isUnexpectedError } from '../../utils/errorMessages.js'
 import { useItemContext } from './ItemContext.js'
 
 /** `errorMessage` belongs beside the form's field. */
@@ -14,7 +14,7 @@ export function useActionForm() {
   const [errorMessage, setErrorMessage] = useState(null)
 
   function showError(error) {
-    if (!error.reason) reportError(error)
+    if (isUnexpectedError(error)) reportError(error)
     setErrorMessage(getErrorMessage(error))
   }
 

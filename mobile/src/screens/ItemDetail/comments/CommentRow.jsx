@@ -49,7 +49,10 @@ export default function CommentRow({ comment, nowMs }) {
           {isDeleted ? (
             <AppText color="textMuted">This comment was deleted.</AppText>
           ) : (
-            <AppText selectable>{splitByMentions(comment.body, mentionedMembers).map(renderSegment)}</AppText>
+            // The key clears a text selection when the row is recycled.
+            <AppText key={comment.id} selectable>
+              {splitByMentions(comment.body, mentionedMembers).map(renderSegment)}
+            </AppText>
           )}
         </View>
         <RecordControls

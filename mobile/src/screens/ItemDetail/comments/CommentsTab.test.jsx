@@ -1,8 +1,8 @@
 // Tests writing, mentioning, editing, deleting and paging comments.
 import { screen } from '@testing-library/react-native'
 import { buildMembershipDocument, EVENT_ID, NOW_MS } from '../../../../../tests/support/native/documents.js'
-import { pressControl } from '../../../../../tests/support/native/renderApp.js'
-import { enterText, renderItemDetail } from '../../../../../tests/support/native/renderItemDetail.js'
+import { applyAndFlush, pressControl } from '../../../../../tests/support/native/renderApp.js'
+import { enterText, ITEM_PATH, renderItemDetail } from '../../../../../tests/support/native/renderItemDetail.js'
 
 const SECOND_DIEGO = {
   [`memberships/${EVENT_ID}_diego2`]: buildMembershipDocument({ id: 'diego2', displayName: 'Diego Ruiz' }, 'team'),
@@ -172,4 +172,13 @@ test('"Show earlier" is offered until the first comment is loaded', async () => 
   await pressControl('Show earlier')
 
   expect(screen.queryByRole('button', { name: 'Show earlier' })).toBeNull()
+})
+
+test('a half-written comment can still be copied after the item is deleted', async () => {
+  const { backend } = await renderComments()
+  await enterText('Comment', 'Half written')
+
+  await applyAndFlush(() => backend.deleteDocument(ITEM_PATH))
+
+  expect(screen.getByText('Half written')).toHaveProp('selectable', true)
 })

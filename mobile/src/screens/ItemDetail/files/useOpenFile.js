@@ -3,15 +3,21 @@ import { useCallback, useRef, useState } from 'react'
 import { useFocusEffect } from '@react-navigation/native'
 import { useServices, useSession } from '../../../context/ServicesContext.js'
 import { useSnackbar } from '../../../context/SnackbarContext.js'
+import { useExclusiveTask } from '../../../hooks/useExclusiveTask.js'
+import { useShareStagedFile } from '../../../hooks/useShareStagedFile.js'
 import { useOpenImage } from '../useOpenImage.js'
 import { isViewableImage } from './fileTypes.js'
 
-/** `download` is `{ fileId, fraction }` while a file downloads. Opening another file or leaving the tab cancels it. */
+const NOT_SAVED_MESSAGE = 'This file is not saved on this phone. Try again when you are online.'
+
+/** `download` is `{ fileId, fraction }` while a file downloads. Another download or leaving the tab cancels it. */
 export function useOpenFile() {
-  const { fileStorage, sharing } = useServices()
+  const { sharing } = useServices()
   const { downloads } = useSession()
   const { showSnackbar, showError } = useSnackbar()
+  const { runTask } = useExclusiveTask()
   const openImage = useOpenImage()
+  const shareStagedFile = useShareStagedFile()
   const [download, setDownload] = useState(null)
   const abortControllerRef = useRef(null)
 
@@ -35,23 +41,24 @@ export function useOpenFile() {
     }
   }
 
-  async function openInAnotherApp(file) {
+  async function shareStoredFile(file) {
     cancelDownload()
     abortControllerRef.current = new AbortController()
     const { signal } = abortControllerRef.current
     try {
-      const uri = await (file.path ? fileStorage.getUri(file.path) : downloadFile(file, signal))
-      if (!signal.aborted) await sharing.openFile(uri, { name: file.name, mimeType: file.mimeType })
+      const uri = await downloadFile(file, signal)
+      if (!signal.aborted) await runTask(() => sharing.openFile(uri, { name: file.name, mimeType: file.mimeType }))
     } catch (error) {
-      if (error.reason === 'network')
-        showSnackbar({ message: 'This file is not saved on this phone. Try again when you are online.' })
+      if (error.reason === 'network') showSnackbar({ message: NOT_SAVED_MESSAGE })
       else showError(error)
     }
   }
 
-  return {
-    download,
-    cancelDownload,
-    openFile: (file) => (isViewableImage(file) ? openImage(file) : openInAnotherApp(file)),
+  function openFile(file) {
+    if (isViewableImage(file)) openImage(file)
+    else if (file.path) shareStagedFile(file)
+    else shareStoredFile(file)
   }
+
+  return { download, cancelDownload, openFile }
 }
