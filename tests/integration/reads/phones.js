@@ -2,7 +2,8 @@
 import { randomUUID } from 'node:crypto'
 import { getStorageKey } from '@rigday/domain'
 import { createDevObjectStore } from '../../../dev/servers/devObjectStore.js'
-import { selectBoardConnection } from '../../../mobile/src/store/storedSelectors.js'
+import { selectBoardConnection, selectConnection } from '../../../mobile/src/store/storedSelectors.js'
+import { ITEM_SECTIONS } from '../../../mobile/src/sync/reads/resultDefinitions.js'
 import { createTestEvent, createTestUser, firestore } from '../../support/fixtures.js'
 import { createHeadlessClient } from '../../support/headlessClient.js'
 import { waitUntil } from '../../support/waitUntil.js'
@@ -44,7 +45,10 @@ export async function signInNewMember(role) {
 
 export async function openLiveItem(phone, item) {
   phone.client.getSession().openItem(item.eventId, item.id)
-  await waitUntil(() => expect(phone.select(selectBoardConnection, item.eventId)).toBe('live'))
+  await waitUntil(() => {
+    expect(phone.select(selectBoardConnection, item.eventId)).toBe('live')
+    for (const section of ITEM_SECTIONS) expect(phone.select(selectConnection, section, item.id)).toBe('live')
+  })
 }
 
 /** Attaches `content` to `item` as the web platform does, and returns its storage key. */

@@ -1,22 +1,21 @@
 // Fills in the fields that the screens rely on and that a write from the web can omit.
-import { ITEM_STATUSES } from '@rigday/domain'
+import { ITEM_STATUSES, NEW_ITEM_FIELDS } from '@rigday/domain'
 
 const toList = (value) => (Array.isArray(value) ? value : [])
 const toTimeMs = (value) => (Number.isFinite(value) ? value : null)
 
 export function normalizeItem(item) {
   return {
+    ...NEW_ITEM_FIELDS,
     ...item,
     title: String(item.title ?? ''),
     itemNumber: item.itemNumber?.toString() ?? null,
-    status: ITEM_STATUSES.includes(item.status) ? item.status : 'todo',
+    status: ITEM_STATUSES.includes(item.status) ? item.status : NEW_ITEM_FIELDS.status,
     locationId: item.locationId ?? null,
     startsAt: toTimeMs(item.startsAt),
     endsAt: toTimeMs(item.endsAt),
     assigneeIds: toList(item.assigneeIds),
     tags: toList(item.tags),
-    checklistDoneCount: item.checklistDoneCount ?? 0,
-    checklistTotalCount: item.checklistTotalCount ?? 0,
   }
 }
 

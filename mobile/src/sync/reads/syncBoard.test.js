@@ -192,6 +192,22 @@ describe('a saved board', () => {
     expect(getTitles(getItems().filter((item) => !previousItems.includes(item)))).toEqual(['item-1000'])
   })
 
+  test('includes a write that was requested shortly before the token was issued and committed after it', async () => {
+    app.setItem('item-1000', { status: 'done', updatedAt: serverTimeMs - 30_000 })
+    await advanceTime()
+
+    expect(getItems()[0].status).toBe('done')
+  })
+
+  test('asks for a new token after an import, to move the cursor past it', async () => {
+    const refreshToken = jest.spyOn(app.services.auth, 'refreshToken')
+
+    for (let index = 0; index <= 500; index += 1) app.setItem(`imported-${index}`)
+    await advanceTime(3 * 60_000)
+
+    expect(refreshToken).toHaveBeenCalledTimes(1)
+  })
+
   test('fills in the fields that a web write omits', async () => {
     app.backend.setDocument('items/bare', { eventId: EVENT_ID, title: 'Bare', itemNumber: 7, tags: null })
     await advanceTime()
