@@ -13,12 +13,14 @@ async function readJson(path) {
   return JSON.parse(await readFile(path, 'utf8'))
 }
 
-await runExpo('mobile', [
+const exportArguments = [
   'export',
   ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
   ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ...['--output-dir', OUTPUT_DIRECTORY, '--source-maps'],
-])
+]
+const { failed } = await runExpo('mobile', exportArguments, { reject: false })
+if (failed) process.exit(1)
 
 const { fileMetadata } = await readJson(join(OUTPUT_DIRECTORY, 'metadata.json'))
 

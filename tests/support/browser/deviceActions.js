@@ -12,7 +12,8 @@ export async function signIn(page, { email, password }) {
 
 /** Launches the app again from its icon. Like an installed app, it also starts while the context is offline. */
 export async function restartApp(page) {
-  const previewPattern = `${process.env.PREVIEW_URL}/**`
-  await page.route(previewPattern, async (route) => route.fulfill({ response: await route.fetch() }))
+  // Chromium treats a document that a route fulfilled as public, and would block its requests to the emulators.
+  await page.context().grantPermissions(['local-network-access'])
+  await page.route(`${process.env.PREVIEW_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }))
   await page.goto('/')
 }

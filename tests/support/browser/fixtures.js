@@ -7,6 +7,12 @@ export { expect }
 export { captureScreenshots } from './captureScreenshots.js'
 export { restartApp, signIn } from './deviceActions.js'
 
+/** Removes the routes of `restartApp` first, since a request in one of them would reject when the context closes. */
+async function closeContext(context) {
+  await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })))
+  await context.close()
+}
+
 export const test = baseTest.extend({
   /**
    * `openDevice(user, options)` returns a page with storage of its own, signed in unless `user` is null. The page
@@ -38,7 +44,7 @@ export const test = baseTest.extend({
     )
 
     if (consoleErrors.length > 0) await testInfo.attach('console errors', { body: consoleErrors.join('\n') })
-    await Promise.all(contexts.map((context) => context.close()))
+    await Promise.all(contexts.map(closeContext))
     expect(uncaughtErrors).toEqual([])
   },
 })
