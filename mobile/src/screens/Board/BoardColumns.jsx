@@ -19,12 +19,18 @@ function getColumnWidth(columnCount, { width, fontScale }) {
   return Math.min(canShareWindow ? sharedWidth : COLUMN_WIDTHS.scrolling * fontScale, COLUMN_WIDTHS.maximum)
 }
 
+/** FlatList leaves the earlier columns blank until it has scrolled, so the index must be one that it can scroll to. */
+function getInitialIndex(groups, visibleColumnCount) {
+  return Math.max(0, Math.min(groups.findIndex(hasNowLine), groups.length - visibleColumnCount))
+}
+
 /** Has the `ref` of BoardList, and opens at the column with the Now line. `onVisibleGroupsChange` must be stable. */
 export default function BoardColumns({ ref, groups, bottomPadding, onVisibleGroupsChange }) {
   const styles = useStyles(createStyles)
   const listRef = useRef(null)
-  const columnWidth = getColumnWidth(groups.length, useWindowDimensions())
-  const [initialIndex] = useState(() => Math.max(0, groups.findIndex(hasNowLine)))
+  const { width, fontScale } = useWindowDimensions()
+  const columnWidth = getColumnWidth(groups.length, { width, fontScale })
+  const [initialIndex] = useState(() => getInitialIndex(groups, Math.floor(width / columnWidth)))
 
   useImperativeHandle(ref, () => ({
     scrollToGroup: (group, { animated }) => listRef.current.scrollToItem({ item: group, animated }),
@@ -45,7 +51,7 @@ export default function BoardColumns({ ref, groups, bottomPadding, onVisibleGrou
 
   function renderColumn({ item: group }) {
     return (
-      <View style={[styles.column, { width: columnWidth }]}>
+      <View style={{ width: columnWidth }}>
         <BoardList
           groups={[group]}
           footer={group.items.length === 0 ? emptyNote : null}
@@ -77,9 +83,9 @@ export default function BoardColumns({ ref, groups, bottomPadding, onVisibleGrou
 const createStyles = (palette) =>
   StyleSheet.create({
     columns: { paddingHorizontal: EDGE_PADDING },
-    column: { flexGrow: 1 },
     emptyNote: {
       alignItems: 'center',
+      marginHorizontal: COLUMN_PADDING,
       padding: spacing.xl,
       borderRadius: radii.card,
       backgroundColor: palette.surfaceVariant,

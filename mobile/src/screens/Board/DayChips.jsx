@@ -36,7 +36,7 @@ export default function DayChips({ groups, selectedDayIndex, onSelect }) {
     <ChipRow ref={rowRef} accessibilityRole="tablist">
       {getFirstGroupPerDay(groups).map((group) => (
         <Chip
-          key={group.dayIndex}
+          key={group.key}
           label={getDayLabel(group.dayIndex, getDayIndex(nowMs, timeZone))}
           accessibilityRole="tab"
           aria-selected={group.dayIndex === selectedDayIndex}

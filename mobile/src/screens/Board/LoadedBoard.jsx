@@ -1,10 +1,7 @@
 // A board that has items: its header, its controls and the items that match them.
 import { canApplyAction } from '@rigday/domain'
 import { useMemo } from 'react'
-import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
-import UnsentBanner from '../../components/UnsentBanner.jsx'
-import { spacing } from '../../constants/theme.js'
 import { getBoardGroups } from '../../store/board/boardGroups.js'
 import { EMPTY_FILTERS } from '../../store/board/filters.js'
 import { prepareSearch } from '../../store/board/search.js'
@@ -12,11 +9,10 @@ import { selectItems } from '../../store/optimisticSelectors.js'
 import { BoardContext } from './BoardContext.js'
 import BoardGroups from './BoardGroups.jsx'
 import BoardHeader from './BoardHeader.jsx'
+import BoardNotices from './BoardNotices.jsx'
 import BoardToolbar from './BoardToolbar.jsx'
-import ActiveFilterChips from './filters/ActiveFilterChips.jsx'
 import FilterButtons from './filters/FilterButtons.jsx'
 import NoMatches from './NoMatches.jsx'
-import OfflineSaveBanner from './offline/OfflineSaveBanner.jsx'
 import OfflineSaveButton from './offline/OfflineSaveButton.jsx'
 import { useBoardLayout } from './useBoardLayout.js'
 import { useBoardQuery } from './useBoardQuery.js'
@@ -44,13 +40,7 @@ export default function LoadedBoard({ eventId, member }) {
     setFilters(EMPTY_FILTERS)
   }
 
-  const notices = (
-    <>
-      <ActiveFilterChips filters={filters} onChange={setFilters} />
-      <UnsentBanner style={styles.banner} />
-      <OfflineSaveBanner style={styles.banner} />
-    </>
-  )
+  const notices = <BoardNotices filters={filters} onFiltersChange={setFilters} />
 
   return (
     <BoardContext value={board}>
@@ -80,7 +70,3 @@ export default function LoadedBoard({ eventId, member }) {
     </BoardContext>
   )
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
-})

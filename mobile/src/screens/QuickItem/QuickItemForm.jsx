@@ -1,19 +1,15 @@
 // The Quick Item form. Saving returns to the Board, and leaving with unsaved input asks first.
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Banner from '../../components/Banner.jsx'
 import BottomBar from '../../components/BottomBar.jsx'
 import Button from '../../components/Button.jsx'
-import FormTextField from '../../components/FormTextField.jsx'
-import { formColumn, spacing } from '../../constants/theme.js'
+import { spacing } from '../../constants/theme.js'
 import { useServices } from '../../context/ServicesContext.js'
 import { useSnackbar } from '../../context/SnackbarContext.js'
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js'
-import AssigneesField from './AssigneesField.jsx'
-import LocationField from './LocationField.jsx'
-import TagsField from './TagsField.jsx'
-import TimeWindowField from './TimeWindowField.jsx'
+import QuickItemFields from './QuickItemFields.jsx'
 import { useQuickItemForm } from './useQuickItemForm.js'
 
 const DISCARD_QUESTION = {
@@ -32,7 +28,6 @@ export default function QuickItemForm({ event }) {
   const [itemId] = useState(createId)
   const { form, addNewTag, saveItem } = useQuickItemForm(eventId, itemId)
   const { isRunning: isSaving, runTask } = useExclusiveTask()
-  const { control } = form
   const { errors, isDirty, isSubmitSuccessful: isSaved } = form.formState
 
   usePreventRemove(isDirty && !isSaved, async ({ data }) => {
@@ -52,24 +47,7 @@ export default function QuickItemForm({ event }) {
 
   return (
     <>
-      <ScrollView
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}
-      >
-        <FormTextField
-          autoFocus
-          control={control}
-          name="title"
-          label="Title"
-          placeholder="What needs doing?"
-          returnKeyType="done"
-        />
-        <LocationField control={control} eventId={eventId} />
-        <TimeWindowField control={control} event={event} />
-        <AssigneesField control={control} eventId={eventId} />
-        <TagsField control={control} eventId={eventId} onAddNewTag={addNewTag} />
-      </ScrollView>
+      <QuickItemFields control={form.control} event={event} onAddNewTag={addNewTag} />
       <BottomBar>
         <View style={styles.actions}>
           {errors.root && <Banner isAlert tone="error" message={errors.root.message} />}
@@ -81,6 +59,5 @@ export default function QuickItemForm({ event }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { ...formColumn, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   actions: { flex: 1, gap: spacing.sm },
 })

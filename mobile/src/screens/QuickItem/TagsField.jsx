@@ -6,7 +6,7 @@ import FormTextField from '../../components/FormTextField.jsx'
 import IconButton from '../../components/IconButton.jsx'
 import TagSelect from '../../components/TagSelect.jsx'
 
-export default function TagsField({ control, eventId, onAddNewTag }) {
+export default function TagsField({ control, eventId, onAddNewTag, onFocusChange }) {
   const tags = useController({ control, name: 'tags' })
   const [isFieldShown, setIsFieldShown] = useState(false)
 
@@ -30,6 +30,8 @@ export default function TagsField({ control, eventId, onAddNewTag }) {
           autoCapitalize="none"
           returnKeyType="done"
           trailing={<IconButton variant="plain" icon="plus" label="Add tag" onPress={onAddNewTag} />}
+          onFocus={() => onFocusChange(true)}
+          onEndEditing={() => onFocusChange(false)}
           onSubmitEditing={onAddNewTag}
         />
       )}

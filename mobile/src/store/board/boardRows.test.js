@@ -1,6 +1,6 @@
 // Tests the rows that the board's list renders.
 import { buildItem } from '../../../../tests/support/buildItem.js'
-import { getBoardRows, NOW_LINE_ROW } from './boardRows.js'
+import { getBoardRows, getHeaderIndexes, NOW_LINE_ROW } from './boardRows.js'
 
 const GROUPS = [
   { key: 'first', items: [buildItem({ title: 'Truss' }), buildItem({ title: 'Wall' })], nowLineIndex: 1 },
@@ -13,6 +13,10 @@ test.each([
   [['second'], ['first', 'Truss', NOW_LINE_ROW.id, 'Wall', 'second']],
 ])('with %j collapsed, the rows are %j', (collapsedKeys, expectedIds) => {
   expect(getBoardRows(GROUPS, collapsedKeys).map((row) => row.id)).toEqual(expectedIds)
+})
+
+test('the header indexes count the cards and the Now line', () => {
+  expect(getHeaderIndexes(getBoardRows(GROUPS))).toEqual([0, 4])
 })
 
 test("a card's row keeps the identity of its item", () => {

@@ -1,6 +1,7 @@
 // Tests what a card shows, and how it responds to changes.
 import { screen, within } from '@testing-library/react-native'
-import { NOW_MS } from '../../../../../tests/support/native/documents.js'
+import { EVENT_ID, NOW_MS } from '../../../../../tests/support/native/documents.js'
+import { createPhotoPick, withPreviousLaunch } from '../../../../../tests/support/native/previousLaunch.js'
 import { applyAndFlush, pressControl } from '../../../../../tests/support/native/renderApp.js'
 import { BOARD_ITEMS, getCard, getCardTitles, renderBoard } from '../../../../../tests/support/native/renderBoard.js'
 import * as describeCard from './describeCard.js'
@@ -62,6 +63,23 @@ test("a teammate's completion shows the done badge and the photo", async () => {
   expect(await card.findByLabelText('Completion photo')).toBeOnTheScreen()
 })
 
+test('a completion shows as pending, with the progress of its photo', async () => {
+  const queueCompletion = withPreviousLaunch(async ({ attachments, queue }, device) => {
+    const payload = { note: null, file: await attachments.stagePhoto(createPhotoPick(device)) }
+    await queue.enqueueAction({ kind: 'completeItem', eventId: EVENT_ID, itemId: 'truss', payload, baseVersion: 1 })
+  })
+
+  await renderBoard({
+    async beforeLaunch({ device, backend }) {
+      await queueCompletion({ device, backend })
+      backend.services.mediaStore.upload = (file, { onProgress }) => new Promise(() => onProgress(0.4))
+    },
+  })
+
+  expect(await screen.findByText('Uploading 40%')).toBeOnTheScreen()
+  expect(getCard('Fly truss')).toHaveAccessibleName(/In progress, Completion pending/)
+})
+
 test('a renamed location appears on its cards', async () => {
   const { backend } = await renderBoard()
 
@@ -75,10 +93,7 @@ test('a renamed location appears on its cards', async () => {
 test('a deleted item leaves the board', async () => {
   const { backend } = await renderBoard()
 
-  await applyAndFlush(() => {
-    backend.deleteDocument('items/truss')
-    backend.setDocument('itemTombstones/truss', { eventId: 'summit', deletedAt: NOW_MS + 60_000 })
-  })
+  await applyAndFlush(() => backend.deleteDocument('items/truss'))
 
   expect(getCardTitles()).not.toContain('Fly truss')
 })

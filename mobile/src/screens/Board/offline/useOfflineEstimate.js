@@ -1,6 +1,7 @@
 // Saves the details of items to the phone, and reports what their files would add.
 import { useEffect, useState } from 'react'
 import { useServices, useSession } from '../../../context/ServicesContext.js'
+import { isUnexpectedError } from '../../../utils/errorMessages.js'
 
 /** Returns `{ estimate, error, retry }`. `estimate` is `{ fileCount, sizeBytes }`. Unmounting cancels the work. */
 export function useOfflineEstimate(eventId, itemIds) {
@@ -16,7 +17,7 @@ export function useOfflineEstimate(eventId, itemIds) {
       (estimate) => setResult({ estimate }),
       (error) => {
         if (error.reason === 'cancelled') return
-        if (!error.reason) reportError(error)
+        if (isUnexpectedError(error)) reportError(error)
         setResult({ error })
       },
     )
