@@ -1,7 +1,7 @@
 // Reads an event's items, locations, members and progress, as the server last reported them.
 import { createSelector } from '@reduxjs/toolkit'
 import { canReadAllItems } from '@rigday/domain'
-import { selectCurrentMember, selectUserId } from './accountSelectors.js'
+import { selectCurrentMember, selectEvent, selectUserId } from './accountSelectors.js'
 import {
   selectConnection,
   selectLoadState,
@@ -50,11 +50,16 @@ export function selectBoardLoadState(state, eventId) {
     const isLive = selectReadStatus(state, 'memberships', userId) === 'live'
     return isLive ? 'noAccess' : selectPendingLoadState(state, 'memberships', userId)
   }
+  if (!selectEvent(state, eventId)) {
+    const isEventDeleted = selectResult(state, 'event', eventId) !== undefined
+    return isEventDeleted ? 'noAccess' : selectPendingLoadState(state, 'event', eventId)
+  }
   if (!selectLoadedItems(state, eventId)) {
     return selectPendingLoadState(state, selectItemSource(state, eventId), eventId)
   }
-  const loadStates = ['event', 'locations', 'members'].map((name) => selectLoadState(state, name, eventId))
-  return loadStates.find((loadState) => loadState !== 'ready') ?? 'ready'
+  // Offline, saved items are worth showing even without the names of their locations and assignees.
+  const loadStates = ['locations', 'members'].map((name) => selectLoadState(state, name, eventId))
+  return loadStates.find((loadState) => loadState === 'loading' || loadState === 'error') ?? 'ready'
 }
 
 export const selectBoardSettings = (state, eventId) => state.boardSettings[eventId] ?? NO_SETTINGS

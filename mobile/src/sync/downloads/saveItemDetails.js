@@ -1,6 +1,6 @@
 // Saves an item's sections and files on the phone without opening the item.
 import { AppError } from '@rigday/domain'
-import { selectReadStatus, selectRecords, selectStoredItem } from '../../store/storedSelectors.js'
+import { selectCurrentMember, selectReadStatus, selectRecords, selectStoredItem } from '../../store/storedSelectors.js'
 import { removeDeletedFiles } from '../reads/removeUnreadableData.js'
 import { getResultQuery, ITEM_SECTIONS, toResult } from '../reads/resultDefinitions.js'
 
@@ -11,9 +11,19 @@ function selectReadableItem(state, { eventId, itemId }) {
   return assignedItem ?? selectStoredItem(state, eventId, itemId)
 }
 
-async function fetchSection({ services, userId }, address) {
+async function fetchResult({ services, userId }, address) {
   const { records } = await services.database.getPage(getResultQuery(address, userId))
   return { address, result: toResult(address.name, records) }
+}
+
+/** Saves the event's locations and members, whose names its items show, unless they are saved already. */
+export async function saveEventNames(context, eventId) {
+  const missingNames = ['locations', 'members'].filter((name) => !context.cache.has({ name, eventId }))
+  for (const name of missingNames) {
+    const { address, result } = await fetchResult(context, { name, eventId })
+    const isStillMissing = selectCurrentMember(context.store.getState(), eventId) && !context.cache.has(address)
+    if (isStillMissing) await context.cache.write(address, result)
+  }
 }
 
 /** Returns `{ files, ageMs, itemUpdatedAt }` from the last `saveItemDetails`, or null if any section is not saved. */
@@ -35,7 +45,7 @@ export async function saveItemDetails(context, ids) {
 
   let sections
   try {
-    sections = await Promise.all(ITEM_SECTIONS.map((name) => fetchSection(context, { name, ...ids })))
+    sections = await Promise.all(ITEM_SECTIONS.map((name) => fetchResult(context, { name, ...ids })))
   } catch (error) {
     if (GONE_REASONS.includes(error.reason)) return []
     throw error

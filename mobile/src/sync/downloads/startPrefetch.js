@@ -4,7 +4,7 @@ import { selectConnection, selectStoredOpenItems } from '../../store/storedSelec
 import { reportUnexpectedError } from '../reads/readMonitor.js'
 import { combineStops, watchStore } from '../reads/watchStore.js'
 import { MAX_DOWNLOAD_BYTES } from './downloadIndex.js'
-import { readSavedDetails, saveFile, saveItemDetails } from './saveItemDetails.js'
+import { readSavedDetails, saveEventNames, saveFile, saveItemDetails } from './saveItemDetails.js'
 
 const MAX_ITEM_COUNT = 200
 // Well below the size cap, so that prefetched files do not evict each other and download again.
@@ -37,8 +37,12 @@ export function startPrefetch(context, eventId) {
   const runInOrder = pLimit(1)
 
   async function prefetchItems({ includesFiles, signal }) {
+    const items = selectStoredOpenItems(store.getState(), eventId).slice(0, MAX_ITEM_COUNT)
+    if (items.length === 0 || signal.aborted) return
+    await saveEventNames(context, eventId)
+
     const files = []
-    for (const item of selectStoredOpenItems(store.getState(), eventId).slice(0, MAX_ITEM_COUNT)) {
+    for (const item of items) {
       if (signal.aborted) return
       files.push(...(await prefetchDetails(context, item)))
     }

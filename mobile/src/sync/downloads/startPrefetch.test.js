@@ -1,6 +1,11 @@
 // Which details and files are saved without being opened.
-import { advanceTime, createMemoryClient, USER } from '../../../../tests/support/memoryClient.js'
-import { selectIsFileSaved, selectStoredRecords } from '../../store/storedSelectors.js'
+import { advanceTime, createMemoryClient, EVENT_ID, USER } from '../../../../tests/support/memoryClient.js'
+import {
+  selectBoardLoadState,
+  selectIsFileSaved,
+  selectLocations,
+  selectStoredRecords,
+} from '../../store/storedSelectors.js'
 
 let app, storageKey
 
@@ -29,6 +34,17 @@ test('makes the details available offline although the board was never opened', 
   await app.openItem('own')
 
   expect(app.select(selectStoredRecords, 'own', 'files')).toMatchObject([{ storageKey }])
+})
+
+test('makes the board ready offline, with its location names, although it was never opened', async () => {
+  app.backend.setDocument('locations/hall-a', { eventId: EVENT_ID, name: 'Hall A' })
+  await app.signIn()
+
+  await app.launchOffline()
+  await app.openBoard()
+
+  expect(app.select(selectBoardLoadState, EVENT_ID)).toBe('ready')
+  expect(app.select(selectLocations, EVENT_ID)).toMatchObject([{ name: 'Hall A' }])
 })
 
 test('downloads files only on Wi-Fi', async () => {
