@@ -15,12 +15,12 @@ export default function EmptyView({ icon, tone = 'accent', title, message, isCom
         <AppText
           variant={isCompact ? 'cardTitle' : 'heading'}
           accessibilityRole="header"
-          style={[styles.text, !isCompact && styles.spacedTitle]}
+          style={[styles.title, !isCompact && styles.spacedTitle]}
         >
           {title}
         </AppText>
         {message ? (
-          <AppText color="textMuted" style={styles.text}>
+          <AppText color="textMuted" style={styles.message}>
             {message}
           </AppText>
         ) : null}
@@ -39,7 +39,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignItems: 'center', gap: spacing.sm },
-  text: { maxWidth: '100%', textAlign: 'center' },
+  title: { maxWidth: 280, textAlign: 'center' },
+  message: { maxWidth: '100%', textAlign: 'center' },
   spacedTitle: { marginTop: spacing.md },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.md },
 })

@@ -89,7 +89,7 @@ export default function RootStack({ shouldOpenLaunchLink }) {
           </>
         )}
       </Stack.Navigator>
-      {stage === 'ready' && <ActionFeedback />}
+      {stage === 'ready' && <ActionFeedback navigationRef={navigationRef} />}
     </NavigationContainer>
   )
 }
