@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs'
 import { chromium } from '@playwright/test'
 import which from 'which'
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+/** The headless shell comes first because a browser context costs it about half the CPU time. */
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 
 function findChromium() {
   const candidatePaths = [
@@ -20,6 +21,7 @@ export function getChromiumLaunchOptions() {
     executablePath: findChromium(),
     args: [
       '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-gpu',

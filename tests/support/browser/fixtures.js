@@ -7,6 +7,12 @@ export { expect }
 export { captureScreenshots } from './captureScreenshots.js'
 export { restartApp, signIn } from './deviceActions.js'
 
+/** Runs in the page. Chromium's fake prompt, without which its headless shell has no camera, always allows access. */
+function denyCameraPrompts() {
+  if (!navigator.mediaDevices) return
+  navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Permission denied', 'NotAllowedError'))
+}
+
 /** Removes the routes of `restartApp` first, since a request in one of them would reject when the context closes. */
 async function closeContext(context) {
   await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })))
@@ -32,6 +38,7 @@ export const test = baseTest.extend({
           ...contextOptions,
         })
         contexts.push(context)
+        if (!hasCamera) await context.addInitScript(denyCameraPrompts)
 
         const page = await context.newPage()
         page.on('dialog', (dialog) => dialog.accept())
