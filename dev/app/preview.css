@@ -8,6 +8,7 @@
 
 * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
 
 /* Fields draw their own focus border. */

@@ -10,7 +10,7 @@ function createRow(key, value) {
   return { value, sizeBytes: Buffer.byteLength(key) + Buffer.byteLength(value) }
 }
 
-export function createMemoryKeyValueStorage({ maxTotalBytes = MAX_TOTAL_BYTES } = {}) {
+export function createMemoryKeyValueStorage() {
   let rowsByKey = new Map()
   let isFull = false
 
@@ -26,7 +26,7 @@ export function createMemoryKeyValueStorage({ maxTotalBytes = MAX_TOTAL_BYTES } 
     for (const [key, value] of entries) nextRowsByKey.set(key, createRow(key, value))
 
     const totalBytes = [...nextRowsByKey.values()].reduce((sum, row) => sum + row.sizeBytes, 0)
-    if (isFull || totalBytes > maxTotalBytes) throw new Error('database or disk is full (code 13 SQLITE_FULL)')
+    if (isFull || totalBytes > MAX_TOTAL_BYTES) throw new Error('database or disk is full (code 13 SQLITE_FULL)')
     rowsByKey = nextRowsByKey
   }
 

@@ -15,7 +15,8 @@ function getPhoneLines(host) {
 export function formatDevInstructions(host) {
   return [
     '',
-    'Rigday is running. Ctrl-C stops it and discards its data.',
+    'Rigday is running. The first load builds the app, which takes about a minute.',
+    'Ctrl-C stops everything and discards the data.',
     '',
     `  Preview         http://localhost:${PORTS.preview} (a private window is a second device)`,
     ...getPhoneLines(host),

@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native'
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { useServices } from '../context/ServicesContext.js'
 import { useTheme } from '../context/ThemeContext.js'
+import { getSupportedZone } from '../utils/zoneRules.js'
 import DateTimeSheet from './DateTimeSheet.jsx'
 
 function IosDialog({ mode, value, timeZone, ...sheetProps }) {
@@ -66,8 +67,9 @@ function AndroidDialog({ mode, value, timeZone, onConfirm, onCancel }) {
 }
 
 /** Props: `{ mode: 'date' | 'datetime', title, value, timeZone, onConfirm(value), onCancel }`; times in milliseconds. */
-export default function DateTimeDialog(props) {
-  return Platform.OS === 'android' ? <AndroidDialog {...props} /> : <IosDialog {...props} />
+export default function DateTimeDialog({ timeZone, ...dialogProps }) {
+  const Dialog = Platform.OS === 'android' ? AndroidDialog : IosDialog
+  return <Dialog timeZone={getSupportedZone(timeZone)} {...dialogProps} />
 }
 
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } })
