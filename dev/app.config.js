@@ -2,7 +2,6 @@
 import mobileConfig from '@rigday/mobile/app.config.js'
 
 const { name, slug, scheme, version, orientation, userInterfaceStyle, platforms, icon, ios } = mobileConfig
-const iconPath = `../mobile/${icon}`
 
 export default {
   name,
@@ -13,5 +12,5 @@ export default {
   userInterfaceStyle,
   ios,
   platforms: [...platforms, 'web'],
-  web: { favicon: iconPath },
+  web: { favicon: `../mobile/${icon}` },
 }

@@ -29,8 +29,6 @@ async function printInstructionsWhenReady() {
 }
 
 async function seedAndServe(termination) {
-  if (termination.aborted) return 0
-
   console.log('Seeding the sample events…')
   // The Admin SDK reads the emulator addresses when it is imported.
   const { seedDevData } = await import('../seed/seedDevData.js')
@@ -38,16 +36,13 @@ async function seedAndServe(termination) {
   if (termination.aborted) return 0
 
   printInstructionsWhenReady()
-  const { failed } = await runExpo(
-    'dev',
-    ['start', '--go', isLan ? '--lan' : '--localhost', '--port', `${PORTS.preview}`],
-    {
-      isLan,
-      env: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
-      cancelSignal: termination,
-      reject: false,
-    },
-  )
+  const startArguments = ['start', '--go', isLan ? '--lan' : '--localhost', '--port', `${PORTS.preview}`]
+  const { failed } = await runExpo('dev', startArguments, {
+    isLan,
+    env: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    cancelSignal: termination,
+    reject: false,
+  })
   return failed && !termination.aborted ? 1 : 0
 }
 
