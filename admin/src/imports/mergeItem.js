@@ -36,7 +36,8 @@ function mergeTimes(sheetItem, storedItem) {
   const { headers } = sheetItem.row
   const startsAt = 'start' in headers ? sheetItem.startsAt : (sheetItem.startsAt ?? storedItem.startsAt)
   const hasEndColumn = 'end' in headers || ('duration' in headers && 'start' in headers)
-  if (hasEndColumn || sheetItem.endsAt) return { startsAt, endsAt: sheetItem.endsAt }
+  const isStartCleared = startsAt === null && storedItem.startsAt !== null
+  if (hasEndColumn || sheetItem.endsAt || isStartCleared) return { startsAt, endsAt: sheetItem.endsAt }
 
   const isEndOutdated = storedItem.startsAt && storedItem.endsAt && startsAt >= storedItem.endsAt
   return { startsAt, endsAt: isEndOutdated ? startsAt + storedItem.endsAt - storedItem.startsAt : storedItem.endsAt }

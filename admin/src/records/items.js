@@ -1,31 +1,22 @@
 // Writes items. Every write sets `updatedAt` and `updatedBy`, increments `version` and adds an Activity entry.
+import { NEW_ITEM_FIELDS } from '@rigday/domain'
 import { difference } from 'es-toolkit'
 import { FieldValue } from 'firebase-admin/firestore'
 import { addActivity, ORGANIZER } from './activity.js'
 import { createDocument, getReference, toDocumentData } from './documents.js'
 
-const NEW_ITEM_FIELDS = {
-  description: null,
-  status: 'todo',
-  blockedReason: null,
+const NEW_PLANNED_ITEM_FIELDS = {
+  ...NEW_ITEM_FIELDS,
   locationId: null,
   startsAt: null,
   endsAt: null,
   assigneeIds: [],
   tags: [],
-  needsAttention: false,
   source: 'web',
   createdBy: ORGANIZER.id,
   updatedBy: ORGANIZER.id,
   updatedAt: FieldValue.serverTimestamp(),
-  version: 1,
   lastWriter: null,
-  hasBeenCompleted: false,
-  completedAt: null,
-  completedBy: null,
-  completionNote: null,
-  completionPhotoFileId: null,
-  completionThumbnailKey: null,
 }
 
 function countChecklist(entries) {
@@ -59,7 +50,7 @@ export function replaceChecklist(transaction, item, storedEntries, entries) {
  * `title`. `activityFields` overrides the `actor` or `createdAt` of the Activity entry.
  */
 export function createItem(batch, { checklist = [], ...fields }, activityFields = {}) {
-  const item = createDocument(batch, 'items', { ...NEW_ITEM_FIELDS, ...countChecklist(checklist), ...fields })
+  const item = createDocument(batch, 'items', { ...NEW_PLANNED_ITEM_FIELDS, ...countChecklist(checklist), ...fields })
   addActivity(batch, item, { type: 'created', data: { title: item.title }, version: 1, ...activityFields })
   const entries = checklist.map((entry, sortOrder) => createChecklistEntry(batch, item, { ...entry, sortOrder }))
   return { ...item, checklist: entries }

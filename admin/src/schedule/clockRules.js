@@ -9,7 +9,7 @@ const EVENING_START = 18 * HOUR_SECONDS
 /** The longest interval between two starts that still continue one sequence. */
 const MAX_SEQUENCE_GAP = 4 * HOUR_SECONDS
 const MAX_INFERRED_LENGTH = 10 * HOUR_SECONDS
-const MAX_OVERNIGHT_LENGTH = 20 * HOUR_SECONDS
+const MAX_OVERNIGHT_LENGTH = 16 * HOUR_SECONDS
 
 /** Throws when `time`, on a sheet with no 24-hour time, is more likely p.m. than the a.m. that it literally is. */
 export function assertMeridiemKnown({ seconds, clock }, previousStartSeconds) {
@@ -34,7 +34,7 @@ export function isAfterMidnight(seconds, previousStartSeconds) {
 /** Returns the interval on the clock from `startTime` to the next `endTime`, in seconds. */
 export function getClockInterval({ startTime, endTime, endField }) {
   const literalInterval = (endTime.seconds - startTime.seconds + 2 * DAY_SECONDS) % DAY_SECONDS
-  const isTwelveHourEnd = endTime.clock === 'either' && startTime.clock !== '24h'
+  const isTwelveHourEnd = endTime.clock === 'either' && (startTime.clock !== '24h' || startTime.seconds < NOON)
   if (isTwelveHourEnd && literalInterval > NOON && literalInterval - NOON <= MAX_INFERRED_LENGTH) {
     return literalInterval - NOON
   }

@@ -1,5 +1,5 @@
 // Converts the days that a sheet names to calendar dates. A calendar date is a Luxon DateTime at midnight UTC.
-import { isEqual, minBy } from 'es-toolkit'
+import { isEqual, minBy, range } from 'es-toolkit'
 import { DateTime } from 'luxon'
 import { CellError } from '../sheets/cellErrors.js'
 import { DATE_ORDERS } from './parseDay.js'
@@ -28,6 +28,14 @@ function completeDate({ year, month, day }, firstDate) {
   return minBy(
     dates.filter((date) => date.isValid),
     (date) => Math.abs(date - firstDate),
+  )
+}
+
+/** Returns false when every reading of the date in `day` is far from the event, as a sheet's print date may be. */
+export function mayBeEventDay({ datesByOrder }, calendar) {
+  if (!datesByOrder || !calendar.firstDate) return true
+  return Object.values(datesByOrder).some(
+    (date) => date && isNearEvent(completeDate(date, calendar.firstDate), calendar),
   )
 }
 
@@ -91,8 +99,16 @@ export function createDayResolver(days, calendar) {
     return isLoadIn ? date.minus({ weeks: 1 }) : date
   }
 
+  function resolveDayOfMonth({ field, dayOfMonth }) {
+    const nearbyDates = range(-EVENT_MARGIN_DAYS, EVENT_MARGIN_DAYS + 1).map((days) => firstDate.plus({ days }))
+    const date = nearbyDates.find(({ day }) => day === dayOfMonth)
+    if (!date) throw new CellError(field, "This day is not near the event's first day. Write the month too.")
+    return date
+  }
+
   function resolveRelativeDay(day) {
     assertFirstDate(day.field)
+    if (day.dayOfMonth !== null) return resolveDayOfMonth(day)
     return day.dayNumber === null ? resolveWeekday(day) : firstDate.plus({ days: day.dayNumber - 1 })
   }
 

@@ -54,11 +54,16 @@ export function createTimeResolver({ calendar, resolveDay, hasTwentyFourHourTime
     return { date, seconds: previousStartSeconds }
   }
 
-  function resolveEnd(columns, start) {
+  function resolveEnd(row, columns, start) {
     const { endDays, endTime } = columns
     if (endDays.length > 0) return { date: resolveDay(endDays.at(-1)), seconds: endTime.seconds }
-    if (start) return { date: start.date, seconds: start.seconds + getClockInterval(columns) }
-    return { date: getCurrentDate('end'), seconds: endTime.seconds }
+    if (!start) return { date: getCurrentDate('end'), seconds: endTime.seconds }
+
+    const intervalSeconds = getClockInterval(columns)
+    if (endTime.seconds < columns.startTime.seconds && intervalSeconds > DAY_SECONDS / 2) {
+      warnings.push(`${describeCell(row, columns.endField)}: This ends on the next day, after more than 12 hours.`)
+    }
+    return { date: start.date, seconds: start.seconds + intervalSeconds }
   }
 
   /** `heading` has the `text` of `row` and the `day` that it names, or null. */
@@ -78,7 +83,7 @@ export function createTimeResolver({ calendar, resolveDay, hasTwentyFourHourTime
     const start = startTime && resolveStart(row, columns)
     const startsAt = start && (startTime.exactMs ?? toEpochMs({ ...start, timeZone, field: 'start' }))
     const statedEndMs =
-      endTime && (endTime.exactMs ?? toEpochMs({ ...resolveEnd(columns, start), timeZone, field: endField }))
+      endTime && (endTime.exactMs ?? toEpochMs({ ...resolveEnd(row, columns, start), timeZone, field: endField }))
     const durationEndMs = startsAt && durationSeconds ? startsAt + durationSeconds * 1000 : null
 
     if (statedEndMs && statedEndMs < startsAt) throw new CellError(endField, 'The end is before the start.')

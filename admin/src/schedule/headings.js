@@ -1,70 +1,81 @@
-// Recognizes heading rows, and the days that they name.
+// Recognizes rows that are not items, and the days that they name.
 import { CellError } from '../sheets/cellErrors.js'
-import { splitList } from '../sheets/text.js'
-import { parseDay } from './parseDay.js'
+import { findDayInText, parseDayLabel, resemblesDay, splitSegments } from './dayLabels.js'
+import { DAY_NUMBER_CELL_PATTERN, parseDay } from './parseDay.js'
 import { parseTimeCell } from './parseTimeCell.js'
 
-const MAX_HEADING_WORD_COUNT = 16
-const SEGMENT_SEPARATOR = / - |[–—:|·()\n]/
-const REVISION_PATTERN = /\b(rev|revised|revision|version|updated|printed|exported|generated|created|issued|as of)\b/i
 const CONTENT_FIELDS = ['description', 'location', 'assignees', 'tags', 'checklist']
 
-function getRowText(row) {
-  return row.cells.filter(Boolean).join(' ')
+/** A day in such a row is not the day of the rows below it. */
+const REMARK_PATTERN = /^\*|\b(notes?|draft|rev|revised|revision|version|updated|printed|exported|generated|as of)\b/i
+
+function getFilledCells(row) {
+  return row.cells.filter(Boolean)
 }
 
-/** Returns the day named by the longest run of words in `text`, as in "SATURDAY 17 APRIL LOAD-OUT", or null. */
-export function findDayInText(text) {
-  const words = splitList(text, /\s+/)
-  if (words.length > MAX_HEADING_WORD_COUNT) return null
-
-  for (let wordCount = words.length; wordCount > 0; wordCount--) {
-    for (let startIndex = 0; startIndex + wordCount <= words.length; startIndex++) {
-      const candidate = words.slice(startIndex, startIndex + wordCount).join(' ')
-      // Among other words, "1-2" and "Sun" are more often part of a name: "Halls 1-2", "Sun deck".
-      const isDistinctive = wordCount === words.length || /day|[a-z].*\d|\d.*[a-z]|\d\D\d+\D\d/i.test(candidate)
-      const day = isDistinctive && parseDay(candidate)
-      if (day) return day
-    }
-  }
-  return splitList(text, SEGMENT_SEPARATOR).map(parseDay).find(Boolean) ?? null
-}
-
-/** Returns whether `text` is a day, alone or set off from a label: "Saturday – Show day", but not "Friday party". */
-export function isDayLabel(text) {
-  return splitList(text, SEGMENT_SEPARATOR).some(parseDay)
-}
-
-/** Returns whether `row` is a heading, a total or an empty time slot, and so not an item. */
+/** Returns whether `row` is a heading, a remark, a total or an empty time slot. */
 export function isHeading(row) {
-  const { title } = row.values
-  const filledCells = row.cells.filter(Boolean)
-  if (filledCells.length === 1) {
-    if (row.isMergedAcrossFields) return true
-    if (title) return isDayLabel(title)
-    if (row.cells[0]) return true
+  const { values } = row
+  const cells = getFilledCells(row)
+  if (!values.title)
+    return cells.length === 1 || CONTENT_FIELDS.every((field) => !values[field] || parseDay(values[field]))
+  if (cells.length > 1) return cells.length === 2 && cells.every(parseDay)
+
+  const startsWithDay = parseDay(splitSegments(values.title)[0] ?? '') !== null
+  return row.isMergedAcrossFields || ('start' in values && startsWithDay)
+}
+
+/** Throws for an item that is typed like a heading and names a day: read as an item, it would misdate the rows below. */
+export function assertNotDayHeading(row) {
+  const { values } = row
+  if (getFilledCells(row).length > 1 || !('start' in values) || 'date' in values) return
+
+  const isTypedLikeHeading = values.title === row.cells[0] || values.title === values.title.toUpperCase()
+  if (isTypedLikeHeading && findDayInText(values.title)) {
+    throw new CellError(
+      'title',
+      'This could be an item or a day heading. Give an item a time or "tbd". Write a heading like "Friday: load-in".',
+    )
   }
-  if (title) return filledCells.length === 2 && filledCells.every(parseDay)
-  return CONTENT_FIELDS.every((field) => !row.values[field] || parseDay(row.values[field]))
 }
 
 /** Returns the `text` of a heading row and the `day` that it names, or null. */
 export function parseHeading(row) {
-  const text = getRowText(row)
-  const day = /^\d\d?$/.test(row.values.date) ? parseDay(`day ${row.values.date}`) : findDayInText(text)
-  const isEmptyTimeSlot = parseTimeCell(text)?.[0]?.day === null
-  if (!day && /\d/.test(row.values.date ?? '') && !/[a-z]{3}/i.test(row.values.date)) {
-    throw new CellError('date', 'This is not a date.')
+  const { values } = row
+  const text = getFilledCells(row).join(' ')
+  if (DAY_NUMBER_CELL_PATTERN.test(values.date)) return { text, day: parseDay(`day ${values.date}`) }
+
+  const isNumberOrTime = (cell) => /^\d{1,5}$/.test(cell) || parseTimeCell(cell)?.[0]?.day === null
+  const label = getFilledCells(row)
+    .filter((cell) => cell === values.date || !isNumberOrTime(cell))
+    .join(' ')
+  if (REMARK_PATTERN.test(label)) return { text, day: parseDay(splitSegments(label)[0]) }
+  if (label === values.description) return { text, day: parseDayLabel(label) }
+
+  const day = findDayInText(label)
+  if (!day && resemblesDay(label)) {
+    const field = Object.keys(values).find((name) => values[name])
+    throw new CellError(
+      field,
+      'This is not a date. Write a day heading like "Friday 16 April", and a remark like "Note: …".',
+    )
   }
-  return { text, day: isEmptyTimeSlot || REVISION_PATTERN.test(text) ? null : day }
+  return { text, day }
 }
 
-/** Returns a heading row for the day label just above the header of `table`, or in its sheet's name; else null. */
+/** A weekday inside a title, as in "Black Friday Gala", is not the day of the sheet. */
+function findDayInTitle(text) {
+  const day = REMARK_PATTERN.test(text) ? null : findDayInText(text)
+  const isInsideName = day?.weekday && !day.datesByOrder && !parseDayLabel(text) && !parseDay(text.split(' ')[0])
+  return isInsideName ? null : day
+}
+
+/** Returns a heading row for the day in the name of the sheet, or else just above its header; or null. */
 export function findOpeningHeading({ sheetName, titleRows }) {
-  const labels = [
-    ...titleRows.slice(-1).map((row) => ({ rowNumber: row.rowNumber, text: getRowText(row) })),
+  const candidates = [
+    ...titleRows.slice(-1).map((row) => ({ rowNumber: row.rowNumber, text: getFilledCells(row).join(' ') })),
     { rowNumber: null, text: sheetName ?? '' },
   ]
-  const { rowNumber, text } = labels.find((label) => isDayLabel(label.text) && !REVISION_PATTERN.test(label.text)) ?? {}
-  return text ? { sheetName, rowNumber, headers: {}, heading: { text, day: findDayInText(text) } } : null
+  const { rowNumber, text } = candidates.findLast((candidate) => findDayInTitle(candidate.text)) ?? {}
+  return text ? { sheetName, rowNumber, headers: {}, heading: { text, day: findDayInTitle(text) } } : null
 }

@@ -1,5 +1,5 @@
 // The columns of a production schedule.
-import { isDayLabel } from './headings.js'
+import { parseDayLabel } from './dayLabels.js'
 
 const listHeaders = (text) => text.split(', ')
 
@@ -7,19 +7,22 @@ export const ITEM_NUMBER_HEADERS = listHeaders(
   'Item number, Number, #, No, Nr, Item #, Item no, Item ID, ID, Task number, Task #, Task ID, Cue number, Cue #, Ref',
 )
 
-/** A description column serves as the title when the sheet has no other. */
+/** A Description column serves as the title, and a Day column as the date, when the sheet has no other. */
 export const ITEM_LAYOUT = {
   requiredFields: ['title'],
-  isCombinableSheet: isDayLabel,
+  typicalFields: ['start'],
+  isCombinableSheet: (name) => parseDayLabel(name) !== null,
   headersByField: {
     number: ITEM_NUMBER_HEADERS,
     title: listHeaders(
       'Title, Task, Activity, Item, Task name, Item name, Activity name, Session title, Tasks, Activities, Action, ' +
-        'What, Agenda item, Segment, Session, Subject, Cue, Task description, Description, Event, Name, Details',
+        'What, Agenda item, Agenda, Segment, Session, Topic, Subject, Summary, Cue, Task description, Event, ' +
+        'Event name, Program, Programme, Name, Description, Details',
     ),
     description: listHeaders('Description, Task description, Details, Notes, Note, Comments, Remarks, Instructions'),
-    location: listHeaders('Location, Room, Area, Where, Space, Place, Zone, Stage, Hall, Venue, Room/Area'),
-    date: listHeaders('Date, Start date, Day/Date, Day, Weekday, Day number, Day #'),
+    location: listHeaders('Location, Room, Area, Where, Space, Place, Zone, Stage, Hall, Venue'),
+    date: listHeaders('Date, Start date, Day, Weekday, Day number, Day #'),
+    day: listHeaders('Day, Weekday, Day number, Day #'),
     start: listHeaders(
       'Start, Start time, Time start, Starts, Starts at, Begin, Begins, Time, Times, Timeslot, Date/Time, ' +
         'Date and time, From, When, Call time',

@@ -28,11 +28,10 @@ const checklistSchema = v.pipe(
   ),
 )
 
-/** "#014a" and "14A" are the same number, because spreadsheet programs drop leading zeros. */
+/** "#014", "14.0" and "14" are the same number, because programs add and drop zeros when they save a sheet. */
 export function normalizeItemNumber(text) {
-  return joinLines(text)
-    .replace(/^#? ?(0+(?=\d))?/, '')
-    .replace(/\.$/, '')
+  return joinLines(text.normalize('NFKC'))
+    .replace(/^#? ?(0+(?=\d))?|\.0*$/g, '')
     .toUpperCase()
 }
 

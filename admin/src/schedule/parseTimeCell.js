@@ -2,7 +2,7 @@
 import { memoize } from 'es-toolkit'
 import { DateTime } from 'luxon'
 import { getComparisonKey } from '../sheets/text.js'
-import { parseDay } from './parseDay.js'
+import { parseDay, parseWithFormat } from './parseDay.js'
 
 export const HOUR_SECONDS = 3600
 export const DAY_SECONDS = 24 * HOUR_SECONDS
@@ -10,7 +10,9 @@ export const DAY_SECONDS = 24 * HOUR_SECONDS
 const MAX_CELL_LENGTH = 100
 const UNSCHEDULED_PATTERN = /^(t\.?b\.?[acd]\.?|n\/?a|-*|\?+|all[ -]day|ongoing|asap|any ?time|various|late|close|end)$/
 const RANGE_SEPARATOR_PATTERN = /->?|→|(?<=\S ?)~|\b(?:to|until|till?)\b/g
-const ISO_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\d(?:t[\d:.]+(z|[+-]\d\d:?\d\d)?| \d\d:[\d:.]+)$/
+
+/** After a space, an offset needs seconds before it: "2027-03-20 09:00-11:00" is a range. */
+const ISO_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\d(?:t| \d\d:\d\d:)[\d:.]+(z|[+-]\d\d:?\d\d)?$/
 const TWELVE_HOUR_FORMATS = ['h:mma', 'ha', 'h:mm:ssa', 'hmma']
 const TWENTY_FOUR_HOUR_FORMATS = ['H:mm', 'H:mm:ss', 'H', 'Hmm']
 
@@ -39,7 +41,8 @@ const parseTime = memoize((text) => {
   const unmarkedClock = UNMARKED_TIME_PATTERN.test(time) ? 'either' : '24h'
 
   for (const format of hasMeridiem ? TWELVE_HOUR_FORMATS : TWENTY_FOUR_HOUR_FORMATS) {
-    const parsed = DateTime.fromFormat(`1970 ${time}`, `yyyy ${format}`, { zone: 'utc', locale: 'en-US' })
+    // On the first day of 1970, epoch seconds are seconds from midnight, also for "24:00".
+    const parsed = parseWithFormat(`1970 ${time}`, `yyyy ${format}`)
     const isContradictory = time.endsWith('am') && parsed.hour > 11
     if (parsed.isValid && !isContradictory)
       return { seconds: parsed.toSeconds(), clock: hasMeridiem ? '12h' : unmarkedClock }

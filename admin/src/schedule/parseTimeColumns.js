@@ -1,15 +1,18 @@
 // Parses the date, start, end and duration cells of one row, without regard to other rows.
 import { CellError } from '../sheets/cellErrors.js'
-import { findDayInText } from './headings.js'
-import { parseDay } from './parseDay.js'
+import { parseDayLabel } from './dayLabels.js'
+import { DAY_NUMBER_CELL_PATTERN, parseDay } from './parseDay.js'
 import { DAY_SECONDS, isUnscheduled, parseTimeCell } from './parseTimeCell.js'
 
 const HALF_DAY_SECONDS = DAY_SECONDS / 2
 
+/** Programs export a plain date as its midnight. */
+const MIDNIGHT_SUFFIX_PATTERN = /[ T]0?0:00(:00)?$/
+
 function parseTimeField(row, field) {
   const values = parseTimeCell(row.values[field] ?? '')
   if (!values || (field === 'end' && values.length > 1)) {
-    throw new CellError(field, 'This is not a time. Write it like "14:00", "2:00 PM" or "tbd".')
+    throw new CellError(field, 'This is not a time. Write only the local time, like "14:00" or "2:00 PM", or "tbd".')
   }
   return values
 }
@@ -19,12 +22,13 @@ function parseDateField(row, field) {
   const text = row.values[field] ?? ''
   if (isUnscheduled(text)) return []
 
-  const day = parseDay(/^\d\d?$/.test(text) ? `day ${text}` : text)
+  const day = DAY_NUMBER_CELL_PATTERN.test(text)
+    ? parseDay(`day ${text}`)
+    : parseDayLabel(text.replace(MIDNIGHT_SUFFIX_PATTERN, ''))
   if (day) return [{ day, time: null }]
 
-  const values = parseTimeCell(text) ?? [{ day: findDayInText(text), time: null }]
-  const hasUnreadDate = /\d/.test(text) && !values[0].time && !values[0].day?.datesByOrder && !values[0].day?.dayNumber
-  if (!values[0].day || hasUnreadDate) {
+  const values = parseTimeCell(text)
+  if (!values?.[0].day) {
     throw new CellError(field, 'This is not a date. Write it like "2027-03-20", "20 March", "Friday" or "Day 2".')
   }
   return values

@@ -1,7 +1,15 @@
 // Converts a wall-clock time in a time zone to an instant.
-import { DateTime } from 'luxon'
+import { memoize } from 'es-toolkit'
+import { DateTime, IANAZone } from 'luxon'
 import { CellError } from '../sheets/cellErrors.js'
 import { formatDate } from './createDayResolver.js'
+
+/** Luxon asks Intl for every offset, which would otherwise be most of the time spent on a long sheet. */
+class CachingZone extends IANAZone {
+  offset = memoize((timeMs) => super.offset(timeMs))
+}
+
+const getZone = memoize((timeZone) => new CachingZone(timeZone))
 
 /**
  * Returns the instant at which clocks in `timeZone` show `seconds` after the midnight that begins `date`. Throws a
@@ -9,7 +17,7 @@ import { formatDate } from './createDayResolver.js'
  */
 export function toEpochMs({ date, seconds, timeZone, field }) {
   const wallTime = DateTime.fromMillis(date.toMillis() + seconds * 1000, { zone: 'utc' })
-  const instant = wallTime.setZone(timeZone, { keepLocalTime: true })
+  const instant = wallTime.setZone(getZone(timeZone), { keepLocalTime: true })
   const describeTime = () => `${wallTime.toFormat('HH:mm')} on ${formatDate(wallTime)}`
 
   if (instant.hour !== wallTime.hour || instant.minute !== wallTime.minute) {

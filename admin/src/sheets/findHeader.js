@@ -7,9 +7,9 @@ import { getComparisonKey } from './text.js'
 
 const NUMBER_PATTERN = /^#?\d+(\.\d*)?[a-z]?$/i
 
-/** "Start time (CST)", "start_time" and "StartTime:" have the same key. */
+/** "Start time (CST)", "start_time" and "StartTime:" have one key, as do "Room" and "Room / Area". */
 function getHeaderKey(header) {
-  return getComparisonKey(header).replace(/\([^()]*\)|[^\p{L}\p{N}#]/gu, '')
+  return getComparisonKey(header).replace(/\([^()]*\)|\/(?! ?time).*|[^\p{L}\p{N}#]/gu, '')
 }
 
 /** Returns a Map from field to column index. A column serves one field, and earlier fields choose first. */
@@ -38,14 +38,14 @@ function mapColumns(headers, { headersByField, headerOverrides = {} }) {
   return columnIndexes
 }
 
-/** Returns `{ row, score }` for the row near the top that names the most fields, or undefined if none qualifies. */
+/** Returns `{ row, fields, score }` for the row near the top that names the most fields, or undefined. */
 export function findHeader(rows, layout) {
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).flatMap((row) => {
     const columnIndexes = mapColumns(row.cells, layout)
     if (!layout.requiredFields.every((field) => columnIndexes.has(field))) return []
 
     const recognizedFraction = columnIndexes.size / row.cells.filter(Boolean).length
-    return { row, score: columnIndexes.size + recognizedFraction }
+    return { row, fields: [...columnIndexes.keys()], score: columnIndexes.size + recognizedFraction }
   })
   return maxBy(candidates, ({ score }) => score)
 }

@@ -1,15 +1,15 @@
 // Reads the tables of a CSV, TSV or XLSX file.
 import { AppError } from '@rigday/domain'
+import { isSubset } from 'es-toolkit'
 import { quoteText } from './cellErrors.js'
 import { extractTable } from './extractTable.js'
 import { findHeader } from './findHeader.js'
 import { HEADER_SEARCH_ROW_COUNT, MAX_SHEET_BYTES } from './limits.js'
 import { readDelimitedText } from './readDelimitedText.js'
 import { readInputFile } from './readInputFile.js'
-import { readWorkbook } from './readWorkbook.js'
+import { hasWorkbookSignature, readWorkbook } from './readWorkbook.js'
 import { getComparisonKey } from './text.js'
 
-const WORKBOOK_PATH_PATTERN = /\.(xlsx|xlsm|xls|ods)$/i
 const LISTED_HEADER_COUNT = 4
 
 function listSheetNames(sheets) {
@@ -45,9 +45,15 @@ function findNamedSheet(sheets, name) {
   return sheet
 }
 
+/** A sheet with the layout's `typicalFields` wins over a cover or a contact list that happens to have a known header. */
 function findDefaultSheets(sheets, layout) {
-  const candidates = sheets.filter(({ rows }) => findHeader(rows, layout))
-  if (candidates.length === 0) throw createMissingHeaderError(null, layout)
+  const sheetsWithHeader = sheets.filter(({ rows }) => findHeader(rows, layout))
+  if (sheetsWithHeader.length === 0) throw createMissingHeaderError(null, layout)
+
+  const typicalSheets = sheetsWithHeader.filter(({ rows }) =>
+    isSubset(findHeader(rows, layout).fields, layout.typicalFields ?? []),
+  )
+  const candidates = typicalSheets.length > 0 ? typicalSheets : sheetsWithHeader
   if (candidates.length === 1 || candidates.every(({ name }) => layout.isCombinableSheet?.(name))) return candidates
 
   throw new AppError(
@@ -63,7 +69,7 @@ function findDefaultSheets(sheets, layout) {
 export async function readTables(path, defaultLayout, { headerOverrides = {}, sheetNames = [], encoding } = {}) {
   const layout = applyHeaderOverrides(defaultLayout, headerOverrides)
   const bytes = await readInputFile(path, MAX_SHEET_BYTES)
-  const isWorkbook = WORKBOOK_PATH_PATTERN.test(path)
+  const isWorkbook = hasWorkbookSignature(bytes)
   const sheets = isWorkbook ? readWorkbook(bytes) : [readDelimitedText(bytes, layout, encoding)]
   const selectedSheets = new Set(
     isWorkbook && sheetNames.length > 0
@@ -78,6 +84,7 @@ export async function readTables(path, defaultLayout, { headerOverrides = {}, sh
   })
   const skippedSheets = sheets.filter((sheet) => sheet.rows.length > 0 && !selectedSheets.has(sheet))
   const warnings = [
+    ...sheets.flatMap((sheet) => sheet.warnings ?? []),
     ...skippedSheets.map(({ name }) => `Sheet "${name}" is not used.`),
     ...new Set(tables.flatMap((table) => table.warnings)),
   ]

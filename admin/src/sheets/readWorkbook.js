@@ -61,7 +61,6 @@ function parseWorkbook(bytes) {
   try {
     return read(bytes, {
       dense: true,
-      raw: true,
       cellNF: true,
       cellHTML: false,
       sheetStubs: true,
@@ -71,6 +70,11 @@ function parseWorkbook(bytes) {
     const message = `The workbook cannot be read (${cause.message}). Save it again as XLSX, without a password.`
     throw new AppError('invalid_sheet', message, {}, { cause })
   }
+}
+
+/** Returns whether `bytes` are a ZIP file, as XLSX is, or an OLE file, as XLS and encrypted XLSX are. */
+export function hasWorkbookSignature(bytes) {
+  return ['504b0304', 'd0cf11e0'].includes(bytes.toString('hex', 0, 4))
 }
 
 /** Returns the visible sheets in `bytes`, each with its non-blank rows. */
