@@ -12,6 +12,7 @@ import {
   postComment,
   pressButton,
 } from '../support/browser/itemSteps.js'
+import { waitForPushRegistration } from '../support/browser/waitForPushRegistration.js'
 import { createTestItem, firestore, updateTestItem } from '../support/fixtures.js'
 
 const CONFLICT_MESSAGE = 'Updated by someone else – review and retry'
@@ -27,7 +28,7 @@ test('acceptance 7: a mention sends a push that opens the Comments tab of the it
     openDevice(producer),
     openDevice(lead, { pushPermission: 'granted' }),
   ])
-  await openItem(authorPage, item, 'comments')
+  await Promise.all([openItem(authorPage, item, 'Comments'), waitForPushRegistration(lead)])
 
   await postComment(authorPage, '@Diego Ruiz check rigging')
   await leadPage.getByRole('button', { name: 'Push: Maya Okafor mentioned you' }).click()
@@ -97,7 +98,7 @@ test('a document and a picture uploaded on one phone open on another', async ({ 
   const rider = { name: 'Rider (José) 100%.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7 rider') }
   const floorPlan = { name: 'Floor plan.png', mimeType: 'image/png', buffer: (await renderFloorPlan()).body }
   const [producerPage, vendorPage] = await Promise.all([openDevice(producer), openDevice(vendor)])
-  await Promise.all([openItem(producerPage, item, 'files'), openItem(vendorPage, item, 'files')])
+  await Promise.all([openItem(producerPage, item, 'Files'), openItem(vendorPage, item, 'Files')])
 
   await attachFile(producerPage, 'Document', rider)
   const [download] = await Promise.all([vendorPage.waitForEvent('download'), vendorPage.getByText(rider.name).click()])
@@ -112,7 +113,7 @@ test('a document and a picture uploaded on one phone open on another', async ({ 
 test('typing continues after a mention that was chosen in mid-text', async ({ openDevice }) => {
   const { event, producer } = await createEventWithCrew()
   const page = await openDevice(producer)
-  await openItem(page, await createTestItem(event), 'comments')
+  await openItem(page, await createTestItem(event), 'Comments')
 
   await getCommentField(page).fill('check rigging')
   await page.keyboard.press('Home')

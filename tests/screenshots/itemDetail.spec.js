@@ -1,12 +1,21 @@
 // Every tab and sheet of Item Detail for each role, on the development data, which these tests leave unchanged.
 import { TEST_LOGINS } from '../../dev/seed/logins.js'
 import { captureScreenshots, expect, test } from '../support/browser/fixtures.js'
-import { chooseStatus, getCommentField, openItem, pressButton, selectTab } from '../support/browser/itemSteps.js'
+import {
+  chooseStatus,
+  closeSheet,
+  getCommentField,
+  openItem,
+  openItemFromBoard,
+  pressButton,
+  selectTab,
+} from '../support/browser/itemSteps.js'
 
 const TAB_NAMES = ['Services', 'Checklist', 'Files', 'Activity', 'Comments']
 
-function openSeededItem(page, itemNumber, tab) {
-  return openItem(page, { eventId: 'northlight', id: `northlight-${itemNumber}` }, tab)
+async function switchToItem(page, itemNumber, tabName) {
+  await pressButton(page, 'Back')
+  await openItemFromBoard(page, { itemNumber }, tabName)
 }
 
 async function captureTabs(page, namePrefix) {
@@ -19,13 +28,12 @@ async function captureTabs(page, namePrefix) {
 async function captureSheet(page, buttonName, screenshotName) {
   await page.getByRole('button', { name: buttonName }).first().click()
   await captureScreenshots(page, screenshotName)
-  await page.keyboard.press('Escape')
-  await expect(page.getByRole('dialog')).toBeHidden()
+  await closeSheet(page)
 }
 
 test('Item Detail tabs, as a producer', async ({ openDevice }) => {
   const page = await openDevice(TEST_LOGINS.producer)
-  await openSeededItem(page, 14)
+  await openItem(page, { itemNumber: '14' })
   await captureTabs(page, 'item-tab')
 
   await page.getByText('#14 · Northlight Summit').click()
@@ -40,11 +48,11 @@ test('Item Detail tabs, as a producer', async ({ openDevice }) => {
 
 test('Item Detail sheets, as a producer', async ({ openDevice }) => {
   const page = await openDevice(TEST_LOGINS.producer)
-  await openSeededItem(page, 'Q1')
+  await openItem(page, { itemNumber: 'Q1' })
   await captureSheet(page, 'More actions', 'item-sheet-more')
   await captureSheet(page, 'Change status', 'item-sheet-status-forbidden')
 
-  await openSeededItem(page, 14)
+  await switchToItem(page, '14')
   await captureSheet(page, 'Reassign', 'item-sheet-reassign')
   await captureSheet(page, 'Options for', 'item-sheet-entry')
   await chooseStatus(page, 'Blocked')
@@ -54,10 +62,10 @@ test('Item Detail sheets, as a producer', async ({ openDevice }) => {
 
 test('Item Detail when done, flagged and in the viewer, as a producer', async ({ openDevice }) => {
   const page = await openDevice(TEST_LOGINS.producer)
-  await openSeededItem(page, 17)
+  await openItem(page, { itemNumber: '17' })
   await captureScreenshots(page, 'item-attention')
 
-  await openSeededItem(page, 8)
+  await switchToItem(page, '8')
   await captureScreenshots(page, 'item-done')
   await pressButton(page, 'Open the completion photo')
   await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible()
@@ -68,17 +76,17 @@ test('Item Detail when done, flagged and in the viewer, as a producer', async ({
 
 test('Item Detail when blocked, done and empty, as a crew lead', async ({ openDevice }) => {
   const page = await openDevice(TEST_LOGINS.lead)
-  await openSeededItem(page, 9)
+  await openItem(page, { itemNumber: '9' })
   await captureScreenshots(page, 'item-lead-blocked')
-  await openSeededItem(page, 8, 'activity')
+  await switchToItem(page, '8', 'Activity')
   await captureScreenshots(page, 'item-lead-done')
-  await openSeededItem(page, 45)
+  await switchToItem(page, '45')
   await captureTabs(page, 'item-empty')
 })
 
 test('Item Detail with and without access, as a vendor', async ({ openDevice }) => {
   const page = await openDevice(TEST_LOGINS.vendor)
-  await openSeededItem(page, 22)
+  await openItem(page, { itemNumber: '22' })
   await captureScreenshots(page, 'item-vendor-checklist')
   await selectTab(page, 'Files')
   await page.getByText('Hall A floor plan.png').click()

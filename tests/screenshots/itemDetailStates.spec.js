@@ -8,6 +8,7 @@ import { captureScreenshots, expect, test } from '../support/browser/fixtures.js
 import {
   attachFile,
   chooseStatus,
+  closeSheet,
   createEventWithCrew,
   getCommentField,
   openItem,
@@ -71,7 +72,7 @@ test('Item Detail with pending rows, then failed ones', async ({ openDevice }) =
   await expect(page.getByText('3 changes were not sent')).toBeVisible()
   await pressButton(page, 'Options for Motor certificates.pdf')
   await captureScreenshots(page, 'item-sheet-failed')
-  await page.keyboard.press('Escape')
+  await closeSheet(page)
   await expect(page.getByText('Not sent: your change')).toBeHidden()
   for (const tabName of ['Files', 'Checklist', 'Comments']) {
     await selectTab(page, tabName)

@@ -1,7 +1,9 @@
 // Test data and taps shared by the browser tests of Item Detail.
 import { expect } from '@playwright/test'
 import { createTestEvent, createTestUser } from '../fixtures.js'
+import { openCard } from './completionSteps.js'
 
+const EVENT_NAME = 'Northlight Summit'
 const NAMES_BY_ROLE = { producer: 'Maya Okafor', crew_lead: 'Diego Ruiz', vendor: 'Dana Kim' }
 
 /** Returns `{ event, producer, lead, vendor }` for a new event with one user in each of those roles. */
@@ -12,16 +14,30 @@ export async function createEventWithCrew() {
       user: await createTestUser({ displayName }),
     })),
   )
-  const event = await createTestEvent({ name: 'Northlight Summit', members, locationNames: ['Hall A', 'Hall B'] })
+  const event = await createTestEvent({ name: EVENT_NAME, members, locationNames: ['Hall A', 'Hall B'] })
   const [producer, lead, vendor] = members.map((member) => member.user)
   return { event, producer, lead, vendor }
 }
 
-/** Launches the app from the item's deep link. */
-export async function openItem(page, { eventId, id }, tab = 'checklist') {
-  await page.goto(`/events/${eventId}/items/${id}/${tab}`)
-  await expect(page.getByRole('tablist')).toBeVisible()
+/** Starts on the Board. It searches, because the card may be outside the rendered part of the list. */
+export async function openItemFromBoard(page, { itemNumber }, tabName = 'Checklist') {
+  await page.getByLabel('Search items').fill(`#${itemNumber}`)
+  await expect(page.getByTestId('board-card')).toHaveCount(1)
+  await page.getByTestId('board-card').click()
+  await selectTab(page, tabName)
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toBeHidden()
+}
+
+/** Starts on Event List. */
+export async function openItem(page, item, tabName) {
+  await openCard(page, EVENT_NAME)
+  await openItemFromBoard(page, item, tabName)
+}
+
+export async function closeSheet(page) {
+  const scrim = page.getByRole('button', { name: 'Close sheet' })
+  await scrim.click({ position: { x: 10, y: 10 } })
+  await expect(scrim).toBeHidden()
 }
 
 export function pressButton(page, name) {

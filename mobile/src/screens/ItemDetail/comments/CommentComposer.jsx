@@ -50,7 +50,7 @@ export default function CommentComposer({ isEditing, onAdded }) {
               variant="primary"
               icon={isEditing ? 'check' : 'arrow-up'}
               label={isEditing ? 'Save comment' : 'Send comment'}
-              disabled={!isEditing && draft.text.trim() === ''}
+              disabled={!draft.isModified}
               onPress={submitDraft}
             />
           </View>

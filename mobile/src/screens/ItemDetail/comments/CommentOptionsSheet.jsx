@@ -14,11 +14,7 @@ export default function CommentOptionsSheet({ comment, mentionedMembers, onClose
   const { item, enqueueAction } = useItemContext()
 
   function startEdit() {
-    const editDraft = {
-      ...createDraft(comment.body, mentionedMembers),
-      commentId: comment.id,
-      originalText: comment.body,
-    }
+    const editDraft = { ...createDraft(comment.body, mentionedMembers), commentId: comment.id }
     drafts.setDraft(getEditDraftKey(item.id), editDraft).catch(showError)
   }
 

@@ -21,7 +21,7 @@ export function useCommentForm({ isEditing, onAdded }) {
   function changeDraft({ text, choices }) {
     clearError()
     if (text === '' && !isEditing) drafts.clearDraft(draftKey)
-    else drafts.setDraft(draftKey, { ...draft, text, choices }).catch(showError)
+    else drafts.setDraft(draftKey, { ...draft, text, choices, isModified: true }).catch(showError)
   }
 
   function saveComment({ mentionIds, unavailableNames }) {
@@ -39,7 +39,7 @@ export function useCommentForm({ isEditing, onAdded }) {
   }
 
   async function cancelEdit() {
-    if (await confirmClose(draft.text === draft.originalText ? '' : draft.text)) drafts.clearDraft(draftKey)
+    if (await confirmClose(draft.isModified ? draft.text : '')) drafts.clearDraft(draftKey)
   }
 
   return { draft, errorMessage, changeDraft, saveComment, cancelEdit }

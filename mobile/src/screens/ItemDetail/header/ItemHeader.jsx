@@ -10,7 +10,9 @@ import { useItemContext } from '../ItemContext.js'
 import ItemNotices from './ItemNotices.jsx'
 import ItemSummary from './ItemSummary.jsx'
 import ItemTopBar from './ItemTopBar.jsx'
+import LabelRow from './LabelRow.jsx'
 import { selectUnsentSummary } from './unsentSummary.js'
+import WarningLabels from './WarningLabels.jsx'
 
 const MIN_WINDOW_HEIGHT_FOR_SUMMARY = 700
 
@@ -18,9 +20,7 @@ export default function ItemHeader() {
   const { item } = useItemContext()
   const { height, fontScale } = useWindowDimensions()
   const isKeyboardVisible = useKeyboardVisible()
-  const { failedItemActions, failedRecordCount, hasPendingItemAction } = useSelector((state) =>
-    selectUnsentSummary(state, item.id),
-  )
+  const { failedItemActions, failedRecordCount } = useSelector((state) => selectUnsentSummary(state, item.id))
   const [isExpandedByUser, setIsExpandedByUser] = useState(null)
   useAnnouncement(`Status: ${STATUS_APPEARANCE[item.status].label}`)
 
@@ -47,7 +47,13 @@ export default function ItemHeader() {
           contentContainerStyle={styles.content}
         >
           <ItemNotices failedItemActions={failedItemActions} failedRecordCount={failedRecordCount} />
-          {isExpanded && <ItemSummary isPending={hasPendingItemAction} />}
+          {isExpanded ? (
+            <ItemSummary />
+          ) : (
+            <LabelRow>
+              <WarningLabels />
+            </LabelRow>
+          )}
         </ScrollView>
       )}
     </>

@@ -1,25 +1,22 @@
 // The item's status, warnings and first tags.
-import { StyleSheet, View } from 'react-native'
 import Label from '../../../components/Label.jsx'
-import LateLabel from '../../../components/LateLabel.jsx'
 import PressableScale from '../../../components/PressableScale.jsx'
 import StatusLabel from '../../../components/StatusLabel.jsx'
 import { spacing } from '../../../constants/theme.js'
-import { useNow } from '../../../hooks/useNow.js'
 import { useItemContext } from '../ItemContext.js'
+import LabelRow from './LabelRow.jsx'
+import WarningLabels from './WarningLabels.jsx'
 
 const MAX_TAG_COUNT = 3
 
-export default function ItemLabels({ isPending, onMorePress }) {
+export default function ItemLabels({ onMorePress }) {
   const { item } = useItemContext()
-  const nowMs = useNow()
   const hiddenTagCount = item.tags.length - MAX_TAG_COUNT
 
   return (
-    <View style={styles.labels}>
+    <LabelRow>
       <StatusLabel status={item.status} />
-      {item.needsAttention && <Label icon="flag" tone="warning" text="Needs attention" />}
-      <LateLabel item={item} nowMs={nowMs} />
+      <WarningLabels />
       {item.tags.slice(0, MAX_TAG_COUNT).map((tag) => (
         <Label key={tag} text={tag} />
       ))}
@@ -32,11 +29,6 @@ export default function ItemLabels({ isPending, onMorePress }) {
           <Label tone="accent" text={`+${hiddenTagCount}`} />
         </PressableScale>
       )}
-      {isPending && !item.pendingCompletion && <Label icon="upload-cloud" tone="warning" text="Pending" />}
-    </View>
+    </LabelRow>
   )
 }
-
-const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-})

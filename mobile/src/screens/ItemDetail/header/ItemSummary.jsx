@@ -13,14 +13,14 @@ import TextPreview from './TextPreview.jsx'
 
 const MAX_LARGE_TITLE_LENGTH = 56
 
-export default function ItemSummary({ isPending }) {
+export default function ItemSummary() {
   const { item, openSheet } = useItemContext()
   const openDetails = () => openSheet(ItemDetailsSheet)
 
   return (
     <View>
       <View style={styles.facts}>
-        <ItemLabels isPending={isPending} onMorePress={openDetails} />
+        <ItemLabels onMorePress={openDetails} />
         <AppText variant={item.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} accessibilityRole="header">
           {item.title}
         </AppText>

@@ -23,7 +23,13 @@ export default function RecordList({ section, rows, renderRow, emptyView, ...lis
   const { loadState, hasMore } = useSelector((state) => selectSectionState(state, item.id, section))
   const incompleteListMessage = INCOMPLETE_LIST_MESSAGES[loadState]
 
-  if (rows.length === 0) return loadState === 'ready' ? emptyView : <LoadStateView loadState={loadState} isCompact />
+  if (rows.length === 0) {
+    return (
+      <View style={styles.frame}>
+        {loadState === 'ready' ? emptyView : <LoadStateView loadState={loadState} isCompact />}
+      </View>
+    )
+  }
 
   const header = (
     <View style={[styles.column, styles.header]}>
@@ -40,22 +46,27 @@ export default function RecordList({ section, rows, renderRow, emptyView, ...lis
     </View>
   )
 
+  // FlashList computes its scroll offsets wrongly when it has a sibling above it, so it gets a parent of its own.
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.id}
-      renderItem={({ item: row, index }) => <View style={styles.column}>{renderRow(row, index)}</View>}
-      ListHeaderComponent={header}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      {...listProps}
-    />
+    <View style={styles.frame}>
+      {' '}
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item: row, index }) => <View style={styles.column}>{renderRow(row, index)}</View>}
+        ListHeaderComponent={header}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   content: { paddingBottom: spacing.md },
   column: { ...formColumn, paddingHorizontal: spacing.lg },
   header: { paddingTop: spacing.md },

@@ -11,6 +11,7 @@ import SectionHeading from '../../../components/SectionHeading.jsx'
 import StatusLabel from '../../../components/StatusLabel.jsx'
 import { ROLE_LABELS } from '../../../constants/roles.js'
 import { spacing } from '../../../constants/theme.js'
+import LabelRow from '../header/LabelRow.jsx'
 import LocationAndTime from '../header/LocationAndTime.jsx'
 import { useItemContext } from '../ItemContext.js'
 import { useItemFacts } from '../useItemFacts.js'
@@ -31,12 +32,12 @@ export default function ItemDetailsSheet({ onClose }) {
     >
       <AppText variant="cardTitle">{item.title}</AppText>
       <LocationAndTime />
-      <View style={styles.labels}>
+      <LabelRow>
         <StatusLabel status={item.status} />
         {item.tags.map((tag) => (
           <Label key={tag} text={tag} />
         ))}
-      </View>
+      </LabelRow>
       {textSections.map(({ title, text }) => (
         <View key={title} style={styles.section}>
           <SectionHeading title={title} />
@@ -64,6 +65,5 @@ export default function ItemDetailsSheet({ onClose }) {
 }
 
 const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   section: { gap: spacing.sm, marginTop: spacing.xs },
 })

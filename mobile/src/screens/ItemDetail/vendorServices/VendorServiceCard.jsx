@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '../../../components/AppText.jsx'
 import Card from '../../../components/Card.jsx'
 import IconTile from '../../../components/IconTile.jsx'
-import { spacing } from '../../../constants/theme.js'
+import { maxFontScales, spacing } from '../../../constants/theme.js'
 import RecordCaption from '../list/RecordCaption.jsx'
 
 export default function VendorServiceCard({ vendorService: { name, provider, quantity, notes } }) {
@@ -16,7 +16,11 @@ export default function VendorServiceCard({ vendorService: { name, provider, qua
           <RecordCaption>{provider}</RecordCaption>
         </View>
         {Number.isFinite(quantity) && (
-          <AppText variant="heading" accessibilityLabel={`Quantity ${quantity}`}>{`× ${quantity}`}</AppText>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={maxFontScales.fixedBar}
+            accessibilityLabel={`Quantity ${quantity}`}
+          >{`× ${quantity}`}</AppText>
         )}
       </View>
       <RecordCaption>{notes}</RecordCaption>
