@@ -45,11 +45,11 @@ test('the Board, as a vendor', async ({ openDevice }) => {
 test('Save for offline', async ({ openDevice }) => {
   const page = await openSeededBoard(TEST_LOGINS.team, openDevice)
 
-  await stallRequests(page, PORTS.objectStore)
   await pressButton(page, 'Save for offline')
   await expect(page.getByText('Saved', { exact: true }).first()).toBeVisible()
   await captureScreenshots(page, 'board-save-offline')
 
+  await stallRequests(page, PORTS.objectStore)
   await pressButton(page, /^Download/)
   await expect(page.getByText(/^Saving files/)).toBeVisible()
   await captureScreenshots(page, 'board-save-offline-progress')

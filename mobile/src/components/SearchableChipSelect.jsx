@@ -9,7 +9,7 @@ const SHORT_LIST_LENGTH = 7
 
 /** `noun` names one option, for example 'tag'. */
 export default function SearchableChipSelect({ noun, children, ...selectProps }) {
-  const { title, options, selectedValues, onChange } = selectProps
+  const { options, selectedValues, onChange } = selectProps
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   function saveSelection(values) {
@@ -23,7 +23,7 @@ export default function SearchableChipSelect({ noun, children, ...selectProps })
       {children}
       {isSheetOpen && (
         <MultiSelectSheet
-          title={title}
+          title={`All ${noun}s`}
           searchPlaceholder={`Search ${noun}s`}
           options={options}
           initialValues={selectedValues}

@@ -28,8 +28,8 @@ export default function BoardHeader({ eventId, isLoaded = true, children }) {
   const event = useSelector((state) => selectEvent(state, eventId))
   const connection = useSelector((state) => selectBoardConnection(state, eventId))
   const { label, tone } = CONNECTION_APPEARANCE[connection]
-  const isOffline = connection === 'offline'
-  useAnnouncement(isLoaded && isOffline ? label : null)
+  const isOffline = isLoaded && connection === 'offline'
+  useAnnouncement(isOffline ? label : null)
 
   if (!event) return <ScreenHeader isFullWidth />
 

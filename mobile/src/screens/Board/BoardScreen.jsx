@@ -7,6 +7,7 @@ import { useOpenBoard } from '../../hooks/useOpenBoard.js'
 import { selectItems } from '../../store/optimisticSelectors.js'
 import { selectBoardLoadState, selectCurrentMember } from '../../store/storedSelectors.js'
 import BoardHeader from './BoardHeader.jsx'
+import BoardPlaceholder from './BoardPlaceholder.jsx'
 import EmptyBoard from './EmptyBoard.jsx'
 import LoadedBoard from './LoadedBoard.jsx'
 
@@ -17,29 +18,28 @@ export default function BoardScreen({ navigation, route }) {
   const member = useSelector((state) => selectCurrentMember(state, eventId))
   const hasItems = useSelector((state) => selectItems(state, eventId).length > 0)
 
-  if (loadState !== 'ready') {
+  if (loadState === 'ready' && hasItems) {
     return (
       <Screen>
-        <BoardHeader eventId={eventId} isLoaded={false} />
-        <LoadStateView loadState={loadState} shape="cards">
-          {loadState === 'noAccess' && <Button label="See your events" onPress={navigation.popToTop} />}
-        </LoadStateView>
+        <LoadedBoard key={eventId} eventId={eventId} member={member} />
       </Screen>
     )
   }
 
-  if (!hasItems) {
+  function renderState() {
+    if (loadState === 'ready') return <EmptyBoard eventId={eventId} member={member} />
+    if (loadState === 'loading') return <BoardPlaceholder />
     return (
-      <Screen>
-        <BoardHeader eventId={eventId} />
-        <EmptyBoard eventId={eventId} member={member} />
-      </Screen>
+      <LoadStateView loadState={loadState}>
+        {loadState === 'noAccess' && <Button label="See your events" onPress={navigation.popToTop} />}
+      </LoadStateView>
     )
   }
 
   return (
     <Screen>
-      <LoadedBoard key={eventId} eventId={eventId} member={member} />
+      <BoardHeader eventId={eventId} isLoaded={loadState === 'ready'} />
+      {renderState()}
     </Screen>
   )
 }

@@ -14,7 +14,7 @@ const MAX_NAME_COUNT = 2
 function getSummary(assignees) {
   const names = assignees.map((member) => member.displayName)
   if (names.length === 0) return 'Add people'
-  return names.length <= MAX_NAME_COUNT ? names.join(', ') : `${names[0]} and ${names.length - 1} others`
+  return names.length <= MAX_NAME_COUNT ? names.join(', ') : `${names.length} people`
 }
 
 export default function AssigneesField({ control, eventId }) {

@@ -123,6 +123,15 @@ describe('validation', () => {
     expect(getSentPayloads()).toEqual([])
   })
 
+  test('reports an end before the start while the title is still empty', async () => {
+    await typeText('Title', '')
+
+    await pickTime(/^Starts/, '09T23:00')
+    await pickTime(/^Ends/, '09T02:00')
+
+    expect(screen.getByText('The end must be after the start.')).toBeOnTheScreen()
+  })
+
   test('reports an end before the start, until the start is cleared', async () => {
     await pickTime(/^Ends/, '09T12:00')
     await pickTime(/^Starts/, '09T13:00')

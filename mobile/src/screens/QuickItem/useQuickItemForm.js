@@ -20,7 +20,13 @@ const DEFAULT_VALUES = {
 /** Returns the react-hook-form `form`, `addNewTag` and `saveItem`. A failure to store the item is the `root` error. */
 export function useQuickItemForm(eventId, itemId) {
   const enqueueAction = useEnqueueAction(eventId, itemId)
-  const form = useForm({ defaultValues: DEFAULT_VALUES, resolver: valibotResolver(quickItemSchema), mode: 'onChange' })
+  const form = useForm({
+    defaultValues: DEFAULT_VALUES,
+    resolver: valibotResolver(quickItemSchema),
+    mode: 'onChange',
+    // Otherwise an invalid title makes the resolver skip the comparison of the start and the end.
+    criteriaMode: 'all',
+  })
 
   /** Moves `newTag` into `tags`. Returns false if it is invalid and therefore stays in its field. */
   function addNewTag() {
