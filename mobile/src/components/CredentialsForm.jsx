@@ -3,10 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { credentialsColumn } from '../constants/credentialsColumn.js'
 import { spacing } from '../constants/theme.js'
 import { useBottomPadding } from '../hooks/useBottomPadding.js'
+import { useKeyboardVisible } from '../hooks/useKeyboardVisible.js'
 import Banner from './Banner.jsx'
 import Button from './Button.jsx'
 
-/** `children` are the fields. `header` scrolls above them at full width; `footer` goes below the button. */
+/** `children` are the fields. While the keyboard is open, only they and the button are shown. */
 export default function CredentialsForm({
   header,
   errorMessage,
@@ -16,18 +17,19 @@ export default function CredentialsForm({
   footer,
   children,
 }) {
+  const isKeyboardClosed = !useKeyboardVisible()
   const paddingBottom = useBottomPadding()
 
   return (
     <>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" style={styles.scrollView}>
-        {header}
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+        {isKeyboardClosed && header}
         <View style={styles.fields}>{children}</View>
       </ScrollView>
       <View style={[styles.actions, { paddingBottom }]}>
-        {errorMessage && <Banner isAlert tone="error" message={errorMessage} />}
+        {isKeyboardClosed && !isSubmitting && errorMessage && <Banner isAlert tone="error" message={errorMessage} />}
         <Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />
-        {footer}
+        {isKeyboardClosed && footer}
       </View>
     </>
   )

@@ -1,23 +1,18 @@
 // The text of an unsent change, in full and selectable so that it can be copied.
-import { StyleSheet } from 'react-native'
-import { radii, spacing } from '../constants/theme.js'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from '../constants/theme.js'
 import { useStyles } from '../hooks/useStyles.js'
 import AppText from './AppText.jsx'
 
 export default function KeptText({ text }) {
   return (
-    <AppText selectable style={useStyles(createStyles).text}>
-      {text}
-    </AppText>
+    <View style={useStyles(createStyles).quote}>
+      <AppText selectable>{text}</AppText>
+    </View>
   )
 }
 
 const createStyles = (palette) =>
   StyleSheet.create({
-    text: {
-      paddingHorizontal: spacing.md,
-      paddingVertical: spacing.sm,
-      borderRadius: radii.control,
-      backgroundColor: palette.background,
-    },
+    quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: palette.controlBorder },
   })

@@ -3,7 +3,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot'
 import { useForm } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import { useServices } from '../context/ServicesContext.js'
-import { getErrorMessage } from '../utils/errorMessages.js'
+import { getErrorMessage, isUnexpectedError } from '../utils/errorMessages.js'
 
 /** `submit` validates against `schema`, then calls `onSubmit(values, { setError })`. A rejection becomes `errorMessage`. */
 export function useCredentialsForm({ schema, defaultValues, onSubmit }) {
@@ -18,7 +18,7 @@ export function useCredentialsForm({ schema, defaultValues, onSubmit }) {
     try {
       await onSubmit(values, { setError })
     } catch (error) {
-      if (!error.reason || error.reason === 'unknown') reportError(error)
+      if (isUnexpectedError(error)) reportError(error)
       setError('root', { message: getErrorMessage(error) })
     }
   }

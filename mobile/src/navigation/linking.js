@@ -21,11 +21,11 @@ const paramsSchema = v.optional(
   }),
 )
 
-/** Returns the stack that `path` opens at launch, or undefined when `path` is unknown or has an invalid parameter. */
+/** Returns the stack that `path` opens at launch, or undefined when `path` is empty, unknown or has an invalid id. */
 function getLaunchState(path, config) {
   const route = getStateFromPath(path, config)?.routes.at(-1)
   const paramsResult = v.safeParse(paramsSchema, route?.params)
-  if (!route || !paramsResult.success) return undefined
+  if (!route || route.name === 'EventList' || !paramsResult.success) return undefined
 
   return { routes: getBackStack([{ name: 'EventList' }], { name: route.name, params: paramsResult.output }) }
 }
@@ -38,7 +38,6 @@ function getPushAction(state) {
 
 export const linking = {
   prefixes: ['rigday://'],
-  filter: (url) => url !== 'rigday://',
   config: { screens: PATHS_BY_SCREEN },
   getStateFromPath: getLaunchState,
   getActionFromState: getPushAction,

@@ -7,7 +7,7 @@ import { getErrorMessage } from '../../utils/errorMessages.js'
 
 const KEPT_EXPLANATION = 'What you see here stays in Unsent changes, under Profile, until you discard it.'
 const EXPLANATIONS = {
-  already_done: 'Nothing is lost: a photo can go to Files, and a note is posted with it as a comment.',
+  already_done: 'You can still add yours: a photo goes to Files, and a note becomes a comment.',
   no_access: KEPT_EXPLANATION,
   not_found: KEPT_EXPLANATION,
 }

@@ -11,6 +11,7 @@ import { selectItem } from '../../store/optimisticSelectors.js'
 import { getCompletionDraftKey } from '../../store/photoDrafts.js'
 import { selectItemLoadState } from '../../store/storedSelectors.js'
 import CompletionHeader from './CompletionHeader.jsx'
+import { canStartCompletion } from './completionRules.js'
 import CompletionSteps from './CompletionSteps.jsx'
 
 export default function CompleteItemScreen({ navigation, route }) {
@@ -20,15 +21,14 @@ export default function CompleteItemScreen({ navigation, route }) {
   const loadState = useSelector((state) => (item ? 'ready' : selectItemLoadState(state, eventId, itemId)))
   const draft = useSelector((state) => selectDraft(state, getCompletionDraftKey(itemId)))
 
-  const canStartCompletion = item && item.status !== 'done' && !item.pendingCompletion
   const backButton = <Button variant="secondary" label="Go back" onPress={navigation.goBack} />
 
   // A draft stays on screen whatever happens to its item, because it may hold the only copy of a photo.
   return (
     <DarkThemeScope>
       <Screen>
-        {draft || canStartCompletion ? (
-          <CompletionSteps item={item} loadState={loadState} draft={draft} />
+        {draft || canStartCompletion(item) ? (
+          <CompletionSteps item={item} loadState={loadState} savedDraft={draft} />
         ) : (
           <>
             <CompletionHeader itemTitle={item?.title} />

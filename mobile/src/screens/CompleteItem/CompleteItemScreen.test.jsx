@@ -218,6 +218,15 @@ describe('the draft', () => {
     ])
   })
 
+  test('is not kept when it holds neither a photo nor a note', async () => {
+    const { restartApp } = await renderCompleteItem({ requirePhotoOnComplete: false })
+    await pressControl('Skip photo')
+
+    await restartApp()
+
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen()
+  })
+
   test('goes to Files and Comments when a teammate completes the item first', async () => {
     const { backend } = await renderPreview()
     await updateItem(backend, { status: 'done', completedBy: 'diego' })

@@ -7,68 +7,64 @@ import { useExclusiveTask } from '../../hooks/useExclusiveTask.js'
 import { useRecoverablePick } from '../../hooks/useRecoverablePick.js'
 import { getCompletionDraftKey } from '../../store/photoDrafts.js'
 import { selectEvent } from '../../store/storedSelectors.js'
-import { createEmptyDraft, getConfirmationBlocker } from './completionRules.js'
+import { canStartCompletion, createEmptyDraft, getConfirmationBlocker } from './completionRules.js'
 import PhotoStep from './PhotoStep.jsx'
 import PreviewStep from './PreviewStep.jsx'
 
-/** `draft` is undefined until a photo is chosen or skipped. `item` is undefined unless `loadState` is 'ready'. */
-export default function CompletionSteps({ item, loadState, draft: savedDraft }) {
+/** `savedDraft` is undefined until there is a photo or a note. `item` is undefined unless `loadState` is 'ready'. */
+export default function CompletionSteps({ item, loadState, savedDraft }) {
   const { mediaPicker } = useServices()
   const { attachments, drafts } = useSession()
   const { showError } = useSnackbar()
   const { isRunning, runTask } = useExclusiveTask()
   const runPick = useRecoverablePick()
-  // Created once, so that baseVersion is the version on screen when the camera opened.
+  // Created once, so that baseVersion is the version that was on screen when the camera opened.
   const [emptyDraft] = useState(() => createEmptyDraft(item, savedDraft))
-  const [isRetaking, setIsRetaking] = useState(false)
+  const [step, setStep] = useState(savedDraft ? 'preview' : 'photo')
 
   const draft = savedDraft ?? emptyDraft
   const isPhotoRequired = useSelector((state) => selectEvent(state, draft.eventId)?.requirePhotoOnComplete ?? true)
-  const blocker = getConfirmationBlocker({ item, loadState, draft, isPhotoRequired })
 
-  function saveDraft(changedFields) {
-    return drafts.setDraft(getCompletionDraftKey(draft.itemId), { ...draft, ...changedFields })
+  function saveDraft({ file = draft.file, note = draft.note }) {
+    const key = getCompletionDraftKey(draft.itemId)
+    return file || note ? drafts.setDraft(key, { ...draft, file, note }) : drafts.clearDraft(key)
   }
 
-  /** The previous photo is deleted only after its replacement is saved. */
+  /** `getPhoto` resolves to `{ uri }` or null. The previous photo is deleted only after the new one is saved. */
   function replacePhoto(getPhoto) {
     return runTask(async () => {
       const photo = await getPhoto()
       if (!photo) return
       await saveDraft({ file: await attachments.stagePhoto(photo) })
-      setIsRetaking(false)
+      setStep('preview')
       if (draft.file) await attachments.discardStagedFile(draft.file)
     })
   }
 
-  function showPreview() {
-    setIsRetaking(false)
-    saveDraft().catch(showError)
+  function pickFromLibrary() {
+    return runPick(mediaPicker.pickFromLibrary, { ...draft, purpose: 'completion' })
   }
 
-  const canUseCamera = item && item.status !== 'done'
-  if (savedDraft && !(isRetaking && canUseCamera)) {
+  if (step === 'photo' && canStartCompletion(item)) {
     return (
-      <PreviewStep
+      <PhotoStep
         item={item}
-        draft={draft}
-        blocker={blocker}
-        onNoteChange={(note) => saveDraft({ note }).catch(showError)}
-        onRetake={() => setIsRetaking(true)}
+        hasPhoto={draft.file !== null}
+        isPhotoRequired={isPhotoRequired}
+        isSaving={isRunning}
+        onCapture={replacePhoto}
+        onPickFromLibrary={() => replacePhoto(pickFromLibrary)}
+        onSkip={() => setStep('preview')}
       />
     )
   }
   return (
-    <PhotoStep
+    <PreviewStep
       item={item}
-      hasPhoto={draft.file !== null}
-      isPhotoRequired={isPhotoRequired}
-      isSaving={isRunning}
-      onCapture={replacePhoto}
-      onPickFromLibrary={() =>
-        replacePhoto(() => runPick(mediaPicker.pickFromLibrary, { ...draft, purpose: 'completion' }))
-      }
-      onSkip={showPreview}
+      draft={draft}
+      blocker={getConfirmationBlocker({ item, loadState, draft, isPhotoRequired })}
+      onNoteChange={(note) => saveDraft({ note }).catch(showError)}
+      onRetake={() => setStep('photo')}
     />
   )
 }

@@ -1,4 +1,4 @@
-// The second step of Complete Item: the photo, the note, and what can be done with them.
+// The second step of Complete Item: the photo, the note and Confirm.
 import { ScrollView, StyleSheet } from 'react-native'
 import BottomBar from '../../components/BottomBar.jsx'
 import Button from '../../components/Button.jsx'
@@ -6,7 +6,6 @@ import IconButton from '../../components/IconButton.jsx'
 import TextField from '../../components/TextField.jsx'
 import { formColumn, spacing } from '../../constants/theme.js'
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible.js'
-import { useShareStagedFile } from '../../hooks/useShareStagedFile.js'
 import BlockerNotice from './BlockerNotice.jsx'
 import CompletionHeader from './CompletionHeader.jsx'
 import { getNoteError } from './completionRules.js'
@@ -18,20 +17,48 @@ import { useDraftActions } from './useDraftActions.js'
 export default function PreviewStep({ item, draft, blocker, onNoteChange, onRetake }) {
   const { file, note } = draft
   const isKeyboardVisible = useKeyboardVisible()
-  const shareStagedFile = useShareStagedFile()
-  const { confirmCompletion, attachToItem, discardDraft } = useDraftActions(draft)
+  const { confirmCompletion, attachToItem, sharePhoto, discardDraft } = useDraftActions(draft)
   const noteError = getNoteError(note)
-  const isItemOpen = blocker === null || blocker === 'photo_required'
+  const canRetake = blocker === null || blocker === 'photo_required'
+
+  function getSecondaryButton() {
+    if (!canRetake) return { label: 'Discard', onPress: discardDraft }
+    return file
+      ? { label: 'Retake', icon: 'rotate-ccw', onPress: onRetake }
+      : { label: 'Add photo', icon: 'camera', onPress: onRetake }
+  }
+
+  function getPrimaryButton() {
+    if (blocker === 'already_done') {
+      return {
+        label: file ? 'Add photo to Files' : 'Post as a comment',
+        disabled: Boolean(noteError),
+        onPress: attachToItem,
+      }
+    }
+    if (file && !canRetake) return { label: 'Save or share photo', icon: 'share', onPress: sharePhoto }
+    return {
+      label: 'Confirm',
+      icon: 'check',
+      disabled: Boolean(!item || blocker || noteError),
+      onPress: confirmCompletion,
+    }
+  }
+
+  const notice = blocker ? (
+    <BlockerNotice blocker={blocker} item={item} draft={draft} />
+  ) : (
+    item && <UntickedBanner item={item} />
+  )
 
   return (
     <>
       <CompletionHeader itemTitle={item?.title ?? draft.itemTitle}>
-        {isItemOpen && <IconButton icon="trash-2" label="Discard" onPress={discardDraft} />}
+        {canRetake && Boolean(file || note) && <IconButton icon="trash-2" label="Discard" onPress={discardDraft} />}
       </CompletionHeader>
       <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
         <PhotoPreview file={file} isCollapsible={isKeyboardVisible} />
-        {!isKeyboardVisible && blocker && <BlockerNotice blocker={blocker} item={item} draft={draft} />}
-        {!isKeyboardVisible && !blocker && item && <UntickedBanner item={item} />}
+        {!isKeyboardVisible && notice}
         <TextField
           multiline
           label="Note (optional)"
@@ -41,44 +68,10 @@ export default function PreviewStep({ item, draft, blocker, onNoteChange, onReta
           onChangeText={onNoteChange}
         />
       </ScrollView>
-      {isItemOpen ? (
-        <BottomBar>
-          <Button
-            variant="secondary"
-            label={file ? 'Retake' : 'Add photo'}
-            icon={file ? 'rotate-ccw' : 'camera'}
-            onPress={onRetake}
-            style={styles.secondaryButton}
-          />
-          <Button
-            label="Confirm"
-            icon="check"
-            disabled={!item || Boolean(blocker ?? noteError)}
-            onPress={confirmCompletion}
-            style={styles.primaryButton}
-          />
-        </BottomBar>
-      ) : (
-        <BottomBar>
-          <Button variant="secondary" label="Discard" onPress={discardDraft} style={styles.secondaryButton} />
-          {blocker === 'already_done' && (
-            <Button
-              label={file ? 'Add photo to Files' : 'Post note as comment'}
-              disabled={(!file && !note.trim()) || Boolean(noteError)}
-              onPress={attachToItem}
-              style={styles.primaryButton}
-            />
-          )}
-          {blocker !== 'already_done' && file && (
-            <Button
-              label="Save or share photo"
-              icon="share"
-              onPress={() => shareStagedFile(file)}
-              style={styles.primaryButton}
-            />
-          )}
-        </BottomBar>
-      )}
+      <BottomBar>
+        <Button {...getSecondaryButton()} variant="secondary" style={styles.secondaryButton} />
+        <Button {...getPrimaryButton()} style={styles.primaryButton} />
+      </BottomBar>
     </>
   )
 }

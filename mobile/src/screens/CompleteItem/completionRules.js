@@ -5,6 +5,10 @@ import { formatCount } from '../../utils/text.js'
 
 const BLOCKERS_BY_LOAD_STATE = { noAccess: 'no_access', deleted: 'not_found' }
 
+export function canStartCompletion(item) {
+  return Boolean(item) && item.status !== 'done' && !item.pendingCompletion
+}
+
 /** Returns a draft with neither photo nor note, for the item of `savedDraft` if there is one, otherwise for `item`. */
 export function createEmptyDraft(item, savedDraft) {
   const target = savedDraft ?? {

@@ -1,8 +1,9 @@
-// The ways to finish with a completion draft. Each returns to the previous screen without waiting for the network.
+// What the user can do with a completion draft. Nothing here waits for the network.
 import { useNavigation } from '@react-navigation/native'
 import { useServices, useSession } from '../../context/ServicesContext.js'
 import { useExclusiveTask } from '../../hooks/useExclusiveTask.js'
 import { usePostNote } from '../../hooks/usePostNote.js'
+import { useShareStagedFile } from '../../hooks/useShareStagedFile.js'
 import { getCompletionDraftKey } from '../../store/photoDrafts.js'
 import { confirmDiscard } from '../../utils/confirmDiscard.js'
 
@@ -12,6 +13,7 @@ export function useDraftActions({ eventId, itemId, baseVersion, note, file }) {
   const { attachments, drafts, queue } = useSession()
   const { runTask } = useExclusiveTask()
   const postNote = usePostNote()
+  const shareStagedFile = useShareStagedFile()
   const text = note.trim()
 
   // The screen closes first: without a draft it would start the camera again.
@@ -40,6 +42,7 @@ export function useDraftActions({ eventId, itemId, baseVersion, note, file }) {
   return {
     confirmCompletion: () => runTask(confirmCompletion),
     attachToItem: () => runTask(attachToItem),
+    sharePhoto: () => shareStagedFile(file),
     discardDraft: () => runTask(discardDraft),
   }
 }

@@ -6,7 +6,7 @@ import Card from '../../components/Card.jsx'
 import Icon from '../../components/Icon.jsx'
 import ProgressBar from '../../components/ProgressBar.jsx'
 import TrussGradient from '../../components/TrussGradient.jsx'
-import { brandColors, radii, spacing } from '../../constants/theme.js'
+import { brandColors, maxFontScales, radii, spacing } from '../../constants/theme.js'
 import { selectOpenItemCount } from '../../store/optimisticSelectors.js'
 import { selectEventProgress } from '../../store/storedSelectors.js'
 import { formatCurrentDay, formatDatesAndVenue } from '../../utils/eventSections.js'
@@ -31,7 +31,7 @@ export default function OngoingEventCard({ event, nowMs, onPress }) {
             {currentDay}
           </AppText>
         </View>
-        <AppText variant="title" numberOfLines={3} style={styles.name}>
+        <AppText variant="title" maxFontSizeMultiplier={maxFontScales.fixedBar} numberOfLines={3} style={styles.name}>
           {event.name}
         </AppText>
         <AppText variant="caption" numberOfLines={2} style={styles.datesAndVenue}>

@@ -6,9 +6,15 @@ import Screen from '../../components/Screen.jsx'
 import { useClient } from '../../context/ServicesContext.js'
 import { useCredentialsForm } from '../../hooks/useCredentialsForm.js'
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible.js'
+import { getErrorMessage } from '../../utils/errorMessages.js'
 import PasswordRuleList from './PasswordRuleList.jsx'
 import { createPasswordSchema } from './passwordRules.js'
 import WelcomeHeader from './WelcomeHeader.jsx'
+
+const CURRENT_PASSWORD_ERRORS = {
+  recent_login_required: getErrorMessage({ reason: 'recent_login_required' }),
+  invalid_credentials: 'That is not your current password.',
+}
 
 export default function FirstLoginScreen() {
   const client = useClient()
@@ -19,9 +25,10 @@ export default function FirstLoginScreen() {
     try {
       await client.changePassword(needsCurrentPassword ? { newPassword, currentPassword } : { newPassword })
     } catch (error) {
-      if (error.reason === 'recent_login_required') setNeedsCurrentPassword(true)
-      if (error.reason !== 'invalid_credentials') throw error
-      setError('currentPassword', { message: 'That is not your current password.' })
+      const message = CURRENT_PASSWORD_ERRORS[error.reason]
+      if (!message) throw error
+      setNeedsCurrentPassword(true)
+      setError('currentPassword', { message })
     }
   }
 

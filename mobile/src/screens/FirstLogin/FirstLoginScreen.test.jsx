@@ -83,6 +83,7 @@ test.each([
 ])('when the login is no longer recent, current password "%s" leads to "%s"', async (currentPassword, expectedText) => {
   await renderFirstLogin(({ backend }) => backend.requireRecentLogin())
   await submitNewPassword()
+  expect(screen.getByRole('alert')).toHaveTextContent(/password you signed in with/)
 
   await enterText('Current password', currentPassword)
   await pressControl('Save and continue')

@@ -5,7 +5,7 @@ import AppText from '../../components/AppText.jsx'
 import BrandMark from '../../components/BrandMark.jsx'
 import TextLink from '../../components/TextLink.jsx'
 import { credentialsColumn } from '../../constants/credentialsColumn.js'
-import { spacing } from '../../constants/theme.js'
+import { maxFontScales, spacing } from '../../constants/theme.js'
 import { useSignOut } from '../../hooks/useSignOut.js'
 import { selectProfile } from '../../store/optimisticSelectors.js'
 import { getFirstName } from '../../utils/text.js'
@@ -22,7 +22,7 @@ export default function WelcomeHeader() {
         </View>
         <TextLink label="Sign out" onPress={signOut} />
       </View>
-      <AppText variant="display" accessibilityRole="header">
+      <AppText variant="display" accessibilityRole="header" maxFontSizeMultiplier={maxFontScales.fixedBar}>
         Welcome, {getFirstName(profile.displayName)}
       </AppText>
       <AppText color="textMuted">Choose your own password to replace the one your organizer gave you.</AppText>

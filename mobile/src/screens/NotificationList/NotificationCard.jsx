@@ -28,7 +28,7 @@ export default function NotificationCard({ notification, time, onPress }) {
         <AppText variant={isRead ? 'body' : 'bodyStrong'} numberOfLines={3}>
           {title}
         </AppText>
-        <AppText variant="caption" numberOfLines={3}>
+        <AppText variant="caption" color={isRead ? 'textMuted' : 'text'} numberOfLines={3}>
           {text}
         </AppText>
         <AppText variant="caption" color="textMuted" style={styles.context}>

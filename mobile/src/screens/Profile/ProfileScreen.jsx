@@ -7,9 +7,10 @@ import Screen from '../../components/Screen.jsx'
 import ScreenHeader from '../../components/ScreenHeader.jsx'
 import SectionHeading from '../../components/SectionHeading.jsx'
 import SegmentedControl from '../../components/SegmentedControl.jsx'
-import { formColumn, spacing } from '../../constants/theme.js'
+import { formColumn, maxFontScales, spacing } from '../../constants/theme.js'
 import { useTheme } from '../../context/ThemeContext.js'
 import { useBottomPadding } from '../../hooks/useBottomPadding.js'
+import { useLargeText } from '../../hooks/useLargeText.js'
 import { selectProfile } from '../../store/optimisticSelectors.js'
 import AccountActions from './AccountActions.jsx'
 import NotificationToggles from './NotificationToggles.jsx'
@@ -25,16 +26,19 @@ const APPEARANCE_OPTIONS = [
 export default function ProfileScreen() {
   const { appearance, setAppearance } = useTheme()
   const paddingBottom = useBottomPadding()
+  const isTextLarge = useLargeText()
   const profile = useSelector(selectProfile)
 
   return (
     <Screen>
       <ScreenHeader title="Profile" />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        <View style={styles.identity}>
+        <View style={[styles.identity, !isTextLarge && styles.identityRow]}>
           <Avatar member={{ ...profile, userId: profile.id }} size={64} />
           <View style={styles.names}>
-            <AppText variant="title">{profile.displayName}</AppText>
+            <AppText variant="title" maxFontSizeMultiplier={maxFontScales.fixedBar}>
+              {profile.displayName}
+            </AppText>
             <AppText variant="caption" color="textMuted">
               {profile.email}
             </AppText>
@@ -59,7 +63,8 @@ export default function ProfileScreen() {
 
 const styles = StyleSheet.create({
   content: { ...formColumn, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  names: { flex: 1 },
+  identity: { gap: spacing.lg },
+  identityRow: { flexDirection: 'row', alignItems: 'center' },
+  names: { flexShrink: 1 },
   sectionStart: { marginTop: spacing.md },
 })

@@ -6,7 +6,7 @@ import AppText from '../../components/AppText.jsx'
 import BrandMark from '../../components/BrandMark.jsx'
 import TrussGradient from '../../components/TrussGradient.jsx'
 import { credentialsColumn } from '../../constants/credentialsColumn.js'
-import { brandColors, maxFontScales, radii, spacing } from '../../constants/theme.js'
+import { brandColors, radii, spacing } from '../../constants/theme.js'
 
 const WINDOW_HEIGHT_FRACTION = 1 / 3
 // Below this height, the full header would push the password field out of view.
@@ -14,22 +14,20 @@ const FULL_HEADER_MIN_WINDOW_HEIGHT = 740
 
 export default function BrandHeader() {
   const insets = useSafeAreaInsets()
-  const { height, fontScale } = useWindowDimensions()
-  const isCompact = height / fontScale < FULL_HEADER_MIN_WINDOW_HEIGHT
+  const { height } = useWindowDimensions()
+  const isCompact = height < FULL_HEADER_MIN_WINDOW_HEIGHT
   const sizeStyle = { paddingTop: insets.top + spacing.xxl, minHeight: isCompact ? 0 : height * WINDOW_HEIGHT_FRACTION }
 
   return (
-    <TrussGradient trussTop={isCompact ? insets.top : insets.top + spacing.xxl} style={[styles.gradient, sizeStyle]}>
+    <TrussGradient trussTop={insets.top + (isCompact ? -spacing.xl : spacing.xxl)} style={[styles.gradient, sizeStyle]}>
       <StatusBar style="light" />
       <View style={[styles.brand, isCompact && styles.compactBrand]}>
         <BrandMark size={isCompact ? 56 : 64} />
         <View style={styles.names}>
-          <AppText variant="display" maxFontSizeMultiplier={maxFontScales.fixedBar} style={styles.name}>
+          <AppText variant="display" style={styles.name}>
             Rigday
           </AppText>
-          <AppText maxFontSizeMultiplier={maxFontScales.fixedBar} style={styles.tagline}>
-            The whole show, live on the floor.
-          </AppText>
+          <AppText style={styles.tagline}>The whole show, live on the floor.</AppText>
         </View>
       </View>
     </TrussGradient>
@@ -39,7 +37,6 @@ export default function BrandHeader() {
 const styles = StyleSheet.create({
   gradient: {
     justifyContent: 'flex-end',
-    marginBottom: spacing.sm,
     paddingBottom: spacing.xxl,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
