@@ -1,9 +1,8 @@
 // Prints the last line of an import.
 
-/** `counts` maps each label, such as "new", to a number. */
-export function printImportSummary(terminal, { noun, counts, isDryRun }) {
-  const countsText = Object.entries(counts)
-    .map(([label, count]) => `${count} ${label}`)
-    .join(', ')
-  terminal.printLine(`${noun}: ${countsText}.${isDryRun ? ' This was a dry run: nothing was written.' : ''}`)
+/** `writeCount` is the number of new and changed records together. */
+export function printImportSummary(terminal, label, { writeCount, newCount, unchangedCount, missingCount, isDryRun }) {
+  const counts = `${newCount} new, ${writeCount - newCount} changed, ${unchangedCount} unchanged`
+  const dryRunNote = isDryRun ? ' This was a dry run: nothing was written.' : ''
+  terminal.printLine(`${label}: ${counts}, ${missingCount} not in the sheet.${dryRunNote}`)
 }

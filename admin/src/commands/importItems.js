@@ -43,16 +43,11 @@ export async function runImportItems(path, { eventId, dateOrder, dryRun: isDryRu
   printPlan(terminal, plan, event.timeZone)
   terminal.printWarnings([...warnings, ...plan.warnings])
 
-  const counts = {
-    new: plan.newItems.length,
-    changed: plan.updates.length,
-    unchanged: plan.unchangedCount,
-    'not in the sheet': plan.missingItems.length,
-  }
+  const { newItems, updates, unchangedCount, missingItems } = plan
+  const writeCount = newItems.length + updates.length
   if (!isDryRun) {
-    await terminal.showProgress('Writing items', counts.new + counts.changed, (onProgress) =>
-      applyItemImport(eventId, plan, onProgress),
-    )
+    await terminal.showProgress('Writing items', writeCount, (onProgress) => applyItemImport(eventId, plan, onProgress))
   }
-  printImportSummary(terminal, { noun: 'Items', counts, isDryRun })
+  const counts = { writeCount, newCount: newItems.length, unchangedCount, missingCount: missingItems.length }
+  printImportSummary(terminal, 'Items', { ...counts, isDryRun })
 }

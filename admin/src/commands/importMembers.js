@@ -54,12 +54,11 @@ export async function runImportMembers(path, { eventId, passwordsFile, dryRun: i
     )
   }
 
-  const changedCount = changes.filter(({ membership }) => membership).length
-  const counts = {
-    new: changes.length - changedCount,
-    changed: changedCount,
-    unchanged: unchangedCount,
-    'not in the sheet': missingMemberships.length,
-  }
-  printImportSummary(terminal, { noun: 'Members', counts, isDryRun })
+  printImportSummary(terminal, 'Members', {
+    writeCount: changes.length,
+    newCount: changes.filter(({ membership }) => !membership).length,
+    unchangedCount,
+    missingCount: missingMemberships.length,
+    isDryRun,
+  })
 }

@@ -32,7 +32,8 @@ function writeServices(changes, onProgress) {
 }
 
 function describeService({ item, service }) {
-  return `#${item.itemNumber} ${service.name} × ${service.quantity}${service.provider ? ` from ${service.provider}` : ''}`
+  const providerText = service.provider ? ` from ${service.provider}` : ''
+  return `#${item.itemNumber} ${service.name} × ${service.quantity}${providerText}`
 }
 
 export async function runImportServices(path, { eventId, dryRun: isDryRun, sheetOptions, terminal }) {
@@ -49,12 +50,11 @@ export async function runImportServices(path, { eventId, dryRun: isDryRun, sheet
     await terminal.showProgress('Writing services', changes.length, (onProgress) => writeServices(changes, onProgress))
   }
 
-  const changedCount = changes.filter(({ service }) => service.id).length
-  const counts = {
-    new: changes.length - changedCount,
-    changed: changedCount,
-    unchanged: unchangedCount,
-    'not in the sheet': missingServices.length,
-  }
-  printImportSummary(terminal, { noun: 'Services', counts, isDryRun })
+  printImportSummary(terminal, 'Services', {
+    writeCount: changes.length,
+    newCount: changes.filter(({ service }) => !service.id).length,
+    unchangedCount,
+    missingCount: missingServices.length,
+    isDryRun,
+  })
 }

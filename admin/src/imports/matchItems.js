@@ -29,7 +29,7 @@ function describeAmbiguity(candidates) {
   return `This could be a new item or ${numbers.join(', ')}. Give the row its number in a Number column.`
 }
 
-/** Matches rows and stored items that all have the same title and location. Returns a message for each ambiguous row. */
+/** Matches items that share a title and location. Returns `[sheetItem, message]` for each ambiguous one. */
 function matchGroup(sheetItems, candidates, matches) {
   if (sheetItems.length === 1 && candidates.length === 1) {
     matches.set(sheetItems[0], candidates[0])

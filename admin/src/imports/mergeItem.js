@@ -74,7 +74,7 @@ export function mergeItem(sheetItem, storedItem) {
 }
 
 /**
- * Returns the merged checklist, in order: stored entries as they are, and new ones as `{ id, text }`. An entry that left
+ * Returns the merged checklist, in order: stored entries as they are, new ones as `{ id, text }`. An entry that left
  * the sheet is dropped only if the crew has neither ticked nor renamed it; one that the crew deleted stays deleted.
  */
 export function mergeChecklist(sheetItem, storedItem, storedEntries) {

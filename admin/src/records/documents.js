@@ -1,4 +1,5 @@
 // Converts between records, whose times are epoch milliseconds, and Firestore documents.
+import { mapValues } from 'es-toolkit'
 import { getFirestore, Timestamp } from 'firebase-admin/firestore'
 
 /** Returns a reference to `id` in `collectionPath`, or to a new random id when `id` is undefined. */
@@ -7,13 +8,9 @@ export function getReference(collectionPath, id) {
   return id === undefined ? collection.doc() : collection.doc(id)
 }
 
-function mapFields(fields, convertValue) {
-  return Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, convertValue(value, name)]))
-}
-
 /** Returns `fields` with each numeric field whose name ends in "At" converted to a Timestamp. */
 export function toDocumentData(fields) {
-  return mapFields(fields, (value, name) =>
+  return mapValues(fields, (value, name) =>
     name.endsWith('At') && typeof value === 'number' ? Timestamp.fromMillis(value) : value,
   )
 }
@@ -22,7 +19,7 @@ export function toDocumentData(fields) {
 export function toRecord(snapshot) {
   if (!snapshot.exists) return null
 
-  const fields = mapFields(snapshot.data(), (value) => (value instanceof Timestamp ? value.toMillis() : value))
+  const fields = mapValues(snapshot.data(), (value) => (value instanceof Timestamp ? value.toMillis() : value))
   return { id: snapshot.id, ...fields }
 }
 

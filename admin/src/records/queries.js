@@ -28,7 +28,7 @@ async function readProfiles(userIds) {
   return snapshots.map(toRecord)
 }
 
-/** Returns `{ userId, email, profile }` for those `emails` that have an Auth user. `profile` is the User record or null. */
+/** Returns `{ userId, email, profile }` for each Auth user in `emails`. `profile` is the User record or null. */
 export async function findAccounts(emails) {
   const results = await Promise.all(
     chunk(emails, AUTH_LOOKUP_SIZE).map((group) => getAuth().getUsers(group.map((email) => ({ email })))),

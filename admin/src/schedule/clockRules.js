@@ -11,17 +11,19 @@ const MAX_SEQUENCE_GAP = 4 * HOUR_SECONDS
 const MAX_INFERRED_LENGTH = 10 * HOUR_SECONDS
 const MAX_OVERNIGHT_LENGTH = 16 * HOUR_SECONDS
 
-/** Throws when `time`, on a sheet with no 24-hour time, is more likely p.m. than the a.m. that it literally is. */
+/** Returns whether `time` shows that its sheet uses the 24-hour clock. "09:00" does not: "01:30" may follow "12:00". */
+export function isOutsideTwelveHourClock(time) {
+  return time?.clock === '24h' && (time.seconds < HOUR_SECONDS || time.seconds >= NOON + HOUR_SECONDS)
+}
+
+/** Throws when a start without AM or PM is more likely p.m. than the a.m. that it literally is. */
 export function assertMeridiemKnown({ seconds, clock }, previousStartSeconds) {
-  if (clock !== 'either' || seconds >= NOON) return
+  if (clock === '12h' || seconds >= NOON) return
 
   const afternoonGap = seconds + NOON - previousStartSeconds
-  const continuesAfternoon = previousStartSeconds >= NOON && afternoonGap >= 0 && afternoonGap <= MAX_SEQUENCE_GAP
-  if (seconds < NIGHT_END || continuesAfternoon) {
-    throw new CellError(
-      'start',
-      'This could be a.m. or p.m. Add AM or PM, or use 24-hour times such as 05:00 and 17:00.',
-    )
+  const continuesAfternoon = afternoonGap >= 0 && afternoonGap <= MAX_SEQUENCE_GAP
+  if (continuesAfternoon || (clock === 'either' && seconds < NIGHT_END)) {
+    throw new CellError('start', 'This could be a.m. or p.m. Add AM or PM.')
   }
 }
 

@@ -19,7 +19,7 @@ export function isNearEvent(date, { firstDate, lastDate = firstDate }) {
   return firstDate - date <= EVENT_MARGIN_DAYS * DAY_MS && date - lastDate <= EVENT_MARGIN_DAYS * DAY_MS
 }
 
-/** Returns the date, in the year that is nearest to `firstDate` if it has none, or undefined if there is no such date. */
+/** Returns the date, in the year nearest to `firstDate` if it has none; undefined if that cannot be done. */
 function completeDate({ year, month, day }, firstDate) {
   if (year) return DateTime.utc(year, month, day)
   if (!firstDate) return undefined
@@ -56,7 +56,7 @@ function findDateOrder(days, calendar) {
   return eventOrders.length === 1 ? eventOrders[0] : null
 }
 
-/** Returns the weekdays that the sheet lists before the event's first weekday, as a load-in on Thursday before a Friday. */
+/** Returns the weekdays that the sheet lists before the event's first weekday, such as load-in days. */
 function findLeadingWeekdays(days, firstDate) {
   const weekdays = [...new Set(days.map((day) => day.weekday))]
   return weekdays.slice(0, Math.max(0, weekdays.indexOf(firstDate?.weekday)))

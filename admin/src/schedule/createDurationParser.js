@@ -1,4 +1,5 @@
 // Parses the duration column.
+import { mapValues } from 'es-toolkit'
 import { Duration } from 'luxon'
 import { CellError } from '../sheets/cellErrors.js'
 import { getComparisonKey } from '../sheets/text.js'
@@ -22,8 +23,7 @@ function parseNumber(text) {
 }
 
 /** Returns the unit of a bare number in the duration column of `rows`, or null when nothing decides it. */
-function findDefaultUnit(rows) {
-  const header = rows[0]?.headers.duration ?? ''
+function findDefaultUnit(rows, header) {
   if (/min|\(m\)/i.test(header)) return 'minutes'
   if (/hour|hr|\(h\)/i.test(header)) return 'hours'
 
@@ -34,38 +34,32 @@ function findDefaultUnit(rows) {
   return numbers.every(Number.isInteger) && numbers.some((number) => number >= MIN_EVIDENT_MINUTES) ? 'minutes' : null
 }
 
-function parseAmounts(text, defaultUnit) {
+/** Returns the text of each amount in `text`, by unit. */
+function parseAmounts(text, { defaultUnit, header }) {
   if (NUMBER_PATTERN.test(text)) {
     if (defaultUnit) return { [defaultUnit]: text }
-    throw new CellError(
-      'duration',
-      'This could be hours or minutes. Add the unit here or in the header: "Duration (min)".',
-    )
+    throw new CellError('duration', 'This could be hours or minutes. Add the unit, or name it in the header.')
   }
 
   const amounts = (CLOCK_PATTERN.exec(text) ?? UNITS_PATTERN.exec(text))?.groups
-  if (!amounts)
-    throw new CellError('duration', 'This is not a duration. Write it like "45 min", "1.5 hours" or "1:30".')
-  if (text.includes(':') && !amounts.seconds && amounts.hours >= MIN_EVIDENT_MINUTES) {
-    throw new CellError(
-      'duration',
-      'This could be hours:minutes or minutes:seconds. Write it like "0:45:00" or "45 min".',
-    )
+  if (!amounts) throw new CellError('duration', 'This is not a duration. Write "45 min", "1.5 hours" or "1:30".')
+
+  const suggestsSeconds = amounts.hours >= MIN_EVIDENT_MINUTES || /^[^h]*(min|sec|ss)/i.test(header)
+  if (text.includes(':') && !amounts.seconds && suggestsSeconds) {
+    throw new CellError('duration', 'This could be hours:minutes or minutes:seconds. Write "0:45:00" or "45 min".')
   }
   return amounts
 }
 
 /** Returns a function that converts a duration cell of `rows` to whole seconds, or to null when it is blank. */
 export function createDurationParser(rows) {
-  const defaultUnit = findDefaultUnit(rows)
+  const header = rows[0]?.headers.duration ?? ''
+  const column = { header, defaultUnit: findDefaultUnit(rows, header) }
 
   return function parseDuration(text) {
     if (isUnscheduled(text)) return null
 
-    const amounts = Object.entries(parseAmounts(getComparisonKey(text).replace(/^~ ?/, ''), defaultUnit))
-    const duration = Duration.fromObject(
-      Object.fromEntries(amounts.map(([unit, amount]) => [unit, parseNumber(amount)])),
-    )
-    return Math.round(duration.as('seconds'))
+    const amounts = parseAmounts(getComparisonKey(text).replace(/^~ ?/, ''), column)
+    return Math.round(Duration.fromObject(mapValues(amounts, parseNumber)).as('seconds'))
   }
 }

@@ -25,7 +25,7 @@ export function isHeading(row) {
   return row.isMergedAcrossFields || ('start' in values && startsWithDay)
 }
 
-/** Throws for an item that is typed like a heading and names a day: read as an item, it would misdate the rows below. */
+/** Throws for a title that is typed like a heading and names a day: as an item, it may misdate the rows below. */
 export function assertNotDayHeading(row) {
   const { values } = row
   if (getFilledCells(row).length > 1 || !('start' in values) || 'date' in values) return

@@ -3,6 +3,7 @@ import { AppError, LIMITS } from '@rigday/domain'
 import { CellError, describeCell, mapRows } from '../sheets/cellErrors.js'
 import { assertCount } from '../sheets/limits.js'
 import { readTables } from '../sheets/readTables.js'
+import { isOutsideTwelveHourClock } from './clockRules.js'
 import { createDayResolver, mayBeEventDay } from './createDayResolver.js'
 import { createDurationParser } from './createDurationParser.js'
 import { createTimeResolver } from './createTimeResolver.js'
@@ -79,12 +80,14 @@ export async function readItemSheet(path, calendar, sheetOptions) {
     heading ? (heading.day ?? []) : [...columns.startDays, ...columns.endDays],
   )
   const hasTwentyFourHourTimes = rows.some(({ columns }) =>
-    [columns?.startTime?.clock, columns?.endTime?.clock].includes('24h'),
+    [columns?.startTime, columns?.endTime].some(isOutsideTwelveHourClock),
   )
 
-  const unmarkedRow = !hasTwentyFourHourTimes && rows.find(({ columns }) => columns?.startTime?.clock === 'either')
-  if (unmarkedRow)
+  const timedRows = rows.filter(({ columns }) => columns?.startTime)
+  const unmarkedRow = timedRows.find(({ columns }) => columns.startTime.clock === 'either')
+  if (unmarkedRow && !hasTwentyFourHourTimes && timedRows.every(({ columns }) => columns.startTime.clock !== '24h')) {
     warnings.push(`${describeCell(unmarkedRow, 'start')}: Starts without AM or PM are read as 24-hour times.`)
+  }
 
   const context = { calendar, resolveDay: createDayResolver(days, calendar), hasTwentyFourHourTimes, warnings }
   return { items: rowsByTable.flatMap((parsedRows) => resolveItems(parsedRows, context)), warnings }

@@ -50,8 +50,11 @@ describe('a time cell', () => {
     )
   })
 
-  test('without AM or PM is refused where it continues an evening', async () => {
-    await expect(readTimes(['Time,Task', '6:00 PM,A', '7:30,B'])).rejects.toThrow('"7:30": This could be a.m. or p.m.')
+  test.each([
+    ['6:00 PM', '7:30'],
+    ['12:00', '01:30'],
+  ])('after %s, %s is refused because it may be p.m.', async (previousText, text) => {
+    await expect(readTimes(['Time,Task', `${previousText},A`, `${text},B`])).rejects.toThrow('could be a.m. or p.m.')
   })
 
   test("is refused without a date or the event's first day", async () => {
@@ -137,6 +140,10 @@ describe('a duration cell', () => {
     ['Duration (hrs)', '1.5'],
   ])('under "%s", %s is 90 minutes', async (header, text) => {
     expect(await readTimes([`Time,${header},Task`, `09:00,"${text}",A`])).toEqual(['Apr 16 09:00 to Apr 16 10:30'])
+  })
+
+  test('under "Duration (mm:ss)", 5:00 is not read as hours', async () => {
+    await expect(readTimes(['Time,Duration (mm:ss),Task', '09:00,5:00,A'])).rejects.toThrow('minutes:seconds')
   })
 
   test.each(['2', '45:00', '15-20 min'])('%s is refused', async (text) => {

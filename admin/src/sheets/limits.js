@@ -23,6 +23,6 @@ export function assertRowNumber(rowNumber) {
   const [limitText, itemLimitText] = [MAX_ROW_NUMBER, LIMITS.itemsPerEvent].map(formatNumber)
   throw new AppError(
     'limit_exceeded',
-    `The sheet has more than ${limitText} rows. The limit is ${limitText} rows, of which ${itemLimitText} may be items.`,
+    `The sheet has more than ${limitText} rows. The limit is ${itemLimitText} items in ${limitText} rows.`,
   )
 }

@@ -30,7 +30,7 @@ function createMissingHeaderError(sheet, { requiredFields, headersByField, heade
   return new AppError(
     'invalid_sheet',
     `No header in the first ${HEADER_SEARCH_ROW_COUNT} rows${sheet ? ` of sheet "${sheet.name}"` : ''} has a column ` +
-      `for ${expectations.join(' and ')}. Use a CSV, TSV or XLSX file, and name other headers with --column FIELD=HEADER.`,
+      `for ${expectations.join(' and ')}. Use a CSV, TSV or XLSX file, or pass --column FIELD=HEADER.`,
   )
 }
 
@@ -45,7 +45,7 @@ function findNamedSheet(sheets, name) {
   return sheet
 }
 
-/** A sheet with the layout's `typicalFields` wins over a cover or a contact list that happens to have a known header. */
+/** A sheet with the layout's `typicalFields` is preferred to a cover or a contact list with a known header. */
 function findDefaultSheets(sheets, layout) {
   const sheetsWithHeader = sheets.filter(({ rows }) => findHeader(rows, layout))
   if (sheetsWithHeader.length === 0) throw createMissingHeaderError(null, layout)
@@ -63,8 +63,8 @@ function findDefaultSheets(sheets, layout) {
 }
 
 /**
- * Returns `{ tables, warnings }` for the file at `path`; `extractTable` describes a table. Without `sheetNames`, several
- * sheets are read only if `layout.isCombinableSheet(name)` holds for each.
+ * Returns `{ tables, warnings }` for the file at `path`; `extractTable` describes a table. Without `sheetNames`,
+ * several sheets are read only if `layout.isCombinableSheet(name)` holds for each.
  */
 export async function readTables(path, defaultLayout, { headerOverrides = {}, sheetNames = [], encoding } = {}) {
   const layout = applyHeaderOverrides(defaultLayout, headerOverrides)

@@ -8,7 +8,8 @@ const SEATS_PER_ROW = 32
 const ROW_COUNT = 20
 
 function drawLabel(x, y, text, size = 11) {
-  return `<text x="${x}" y="${y}" font-family="${FONT_FAMILIES}" font-size="${size}" text-anchor="middle">${text}</text>`
+  const font = `font-family="${FONT_FAMILIES}" font-size="${size}"`
+  return `<text x="${x}" y="${y}" ${font} text-anchor="middle">${text}</text>`
 }
 
 function drawSeat(index) {
