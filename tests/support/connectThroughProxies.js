@@ -7,14 +7,17 @@ import { connectFunctionsEmulator } from 'firebase/functions'
 import { EMULATOR_FIREBASE_CONFIG } from '../../dev/app/connectToEmulators.js'
 import { LOOPBACK_HOST, PORTS } from '../../dev/config.js'
 import { initializeFirebase } from '../../mobile/src/services/firebase/createFirebaseServices.js'
+import { startFirestoreProxy } from './startFirestoreProxy.js'
 import { startLoopbackProxy } from './startLoopbackProxy.js'
 
 // Firestore logs every dropped connection, and tests drop them on purpose.
 setLogLevel('silent')
 
-export async function connectThroughProxies({ persistence, firestorePort = PORTS.firestore, firestoreOptions }) {
+/** `firestorePort` is that of a running `startFirestoreProxy`. Without it, the connection starts its own. */
+export async function connectThroughProxies({ persistence, firestorePort, firestoreOptions }) {
+  const ownGrpcProxy = firestorePort ? null : await startFirestoreProxy()
   const proxies = await Promise.all(
-    [PORTS.auth, firestorePort, PORTS.functions].map((port) => startLoopbackProxy(port)),
+    [PORTS.auth, firestorePort ?? ownGrpcProxy.port, PORTS.functions].map((port) => startLoopbackProxy(port)),
   )
   const [authProxy, firestoreProxy, functionsProxy] = proxies
   const setMode = (mode) => proxies.forEach((proxy) => proxy.setMode(mode))
@@ -39,6 +42,7 @@ export async function connectThroughProxies({ persistence, firestorePort = PORTS
 
     async close() {
       proxies.forEach((proxy) => proxy.close())
+      ownGrpcProxy?.close()
       await deleteApp(firebase.app)
     },
   }
