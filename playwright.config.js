@@ -24,6 +24,12 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: './tests/e2e' },
     { name: 'seed', testDir: './tests/support/browser', testMatch: 'seed.setup.js' },
-    { name: 'screenshots', testDir: './tests/screenshots', dependencies: ['seed'], timeout: 180_000 },
+    {
+      name: 'screenshots',
+      testDir: './tests/screenshots',
+      dependencies: ['seed'],
+      timeout: 180_000,
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+    },
   ],
 })

@@ -5,7 +5,7 @@ import { TEST_LOGINS } from '../seed/logins.js'
 function getPhoneLines(host) {
   if (host === LOOPBACK_HOST) {
     return [
-      '  iOS Simulator   Press i',
+      '  iOS Simulator   Press i (to let Expo install Expo Go on it, start once with EXPO_OFFLINE=0)',
       '  Phone           Install Expo Go and run `npm run dev:lan` instead (also for an Android emulator)',
     ]
   }

@@ -38,7 +38,6 @@ async function seedAndServe(termination) {
   printInstructionsWhenReady()
   const startArguments = ['start', '--go', isLan ? '--lan' : '--localhost', '--port', `${PORTS.preview}`]
   const { failed } = await runExpo('dev', startArguments, {
-    isLan,
     env: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
     cancelSignal: termination,
     reject: false,

@@ -27,6 +27,7 @@ export function getChromiumLaunchOptions() {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      '--font-render-hinting=none',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--no-proxy-server',
     ],
