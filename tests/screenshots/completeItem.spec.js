@@ -54,6 +54,17 @@ test('Complete Item with the camera denied, without a photo and with the longest
   await captureScreenshots(page, 'complete-longest')
 })
 
+test('Complete Item when a capture fails', async ({ openDevice }) => {
+  const { page } = await openCompleteItem(openDevice)
+
+  // In a browser, the camera encodes its picture through a canvas.
+  await page.evaluate(() => delete HTMLCanvasElement.prototype.toDataURL)
+  await page.getByRole('button', { name: 'Take photo' }).click()
+
+  await expect(page.getByText('The photo was not taken.')).toBeVisible()
+  await captureScreenshots(page, 'complete-capture-failed')
+})
+
 test('Complete Item when the item is done before a photo is taken', async ({ openDevice }) => {
   const { page, teammate, item } = await openCompleteItem(openDevice)
 

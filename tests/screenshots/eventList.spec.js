@@ -33,7 +33,7 @@ test('Event List and Profile with no events and push permission denied', async (
 
 test('Event List and Profile with the longest content', async ({ openDevice }) => {
   const user = await createTestUser({ displayName: 'Maximiliana-Guadalupe Wolfeschlegelsteinhausen de la Cruz' })
-  for (const startDayOffset of [0, 12, 40, 400, -400]) {
+  for (const startDayOffset of [-1, 12, 40, 400, -400]) {
     const startsAt = Date.now() + startDayOffset * millisecondsInDay
     const dates = { startsAt, endsAt: startsAt + 30 * millisecondsInDay, status: 'planning' }
     await createTestEvent({ name: LONG_EVENT_NAME, venue: LONG_VENUE, ...dates, members: [{ user, role: 'producer' }] })

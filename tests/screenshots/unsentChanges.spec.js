@@ -1,10 +1,12 @@
 // Every state of Unsent Changes.
+import { PORTS } from '../../dev/config.js'
 import { completeWithPhoto, openCard, takePhoto } from '../support/browser/completionSteps.js'
 import { captureScreenshots, expect, test } from '../support/browser/fixtures.js'
+import { stallRequests } from '../support/browser/stallRequests.js'
 import { createTestEvent, createTestItem, createTestUser, deleteTestItem, updateTestItem } from '../support/fixtures.js'
 
 /** Opens a new item with one checklist entry, then goes offline and ticks the entry. */
-async function tickEntryOffline(openDevice, { title, entryText }) {
+async function tickEntryOffline(openDevice, { title = 'Fly downstage truss to trim', entryText = 'Lock out' } = {}) {
   const user = await createTestUser({ displayName: 'Theo Brandt' })
   const event = await createTestEvent({ name: 'Northlight Summit', members: [{ user, role: 'team' }] })
   const item = await createTestItem(event, { title, status: 'in_progress', checklist: [entryText] })
@@ -25,10 +27,7 @@ async function returnToEventList(page) {
 }
 
 test('Unsent Changes pending, in conflict and empty', async ({ openDevice }) => {
-  const { page, item } = await tickEntryOffline(openDevice, {
-    title: 'Fly downstage truss to trim',
-    entryText: 'Lock out motors',
-  })
+  const { page, item } = await tickEntryOffline(openDevice)
   await completeWithPhoto(page, 'At 24 ft, motors locked out')
   await returnToEventList(page)
   await captureScreenshots(page, 'event-list-unsent')
@@ -49,6 +48,19 @@ test('Unsent Changes pending, in conflict and empty', async ({ openDevice }) => 
   await page.getByRole('button', { name: 'Add photo to Files' }).click()
   await expect(page.getByText('Everything is sent')).toBeVisible()
   await captureScreenshots(page, 'unsent-empty')
+})
+
+test('Unsent Changes during an upload', async ({ openDevice }) => {
+  const { page } = await tickEntryOffline(openDevice)
+  await completeWithPhoto(page)
+  await returnToEventList(page)
+  await page.getByRole('button', { name: '2 changes waiting to send' }).click()
+
+  await stallRequests(page, PORTS.objectStore)
+  await page.context().setOffline(false)
+
+  await expect(page.getByText('Uploading')).toBeVisible()
+  await captureScreenshots(page, 'unsent-uploading')
 })
 
 test('Unsent Changes with the longest content, an unconfirmed photo and a deleted item', async ({ openDevice }) => {

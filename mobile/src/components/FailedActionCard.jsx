@@ -32,8 +32,8 @@ export default function FailedActionCard({ action, isOnItemScreen = false }) {
 
   const { text } = describeAction(action)
   const { message, tone, explanation, remedy } = describeFailure(action, { storedItem, timeZone, nowMs })
-  const itemLinkProps = itemId &&
-    !isOnItemScreen && { subtitle: itemTitle, onPress: () => navigation.navigate('ItemDetail', { eventId, itemId }) }
+  const hasItemLink = Boolean(itemId) && !isOnItemScreen
+  const openItem = () => navigation.navigate('ItemDetail', { eventId, itemId })
 
   async function addPhotoToFiles() {
     if (text) await postNote({ eventId, itemId, note: text })
@@ -42,7 +42,7 @@ export default function FailedActionCard({ action, isOnItemScreen = false }) {
 
   return (
     <Card style={styles.card}>
-      <ActionSummary action={action} tone={tone} {...itemLinkProps} />
+      <ActionSummary action={action} tone={tone} {...(hasItemLink && { subtitle: itemTitle, onPress: openItem })} />
       {text && <KeptText text={text} />}
       <Banner
         isAlert={isOnItemScreen}

@@ -1,5 +1,6 @@
 // Says that what is on screen comes from the phone, while the server is unreachable.
 import { useSelector } from 'react-redux'
+import { OFFLINE_MESSAGE } from '../constants/connection.js'
 import { selectAccountConnection, selectBoardConnection } from '../store/storedSelectors.js'
 import Banner from './Banner.jsx'
 
@@ -9,5 +10,5 @@ export default function OfflineBanner({ eventId, style }) {
     eventId ? selectBoardConnection(state, eventId) : selectAccountConnection(state),
   )
 
-  return connection === 'offline' && <Banner icon="wifi-off" message="Offline – showing saved data" style={style} />
+  return connection === 'offline' && <Banner icon="wifi-off" message={OFFLINE_MESSAGE} style={style} />
 }

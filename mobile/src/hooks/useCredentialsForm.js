@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native'
 import { useServices } from '../context/ServicesContext.js'
 import { getErrorMessage, isUnexpectedError } from '../utils/errorMessages.js'
 
-/** `submit` validates against `schema`, then calls `onSubmit(values, { setError })`. A rejection becomes `errorMessage`. */
+/** `submit` validates against `schema`, then calls `onSubmit(values, { setError })`. Its error is `errorMessage`. */
 export function useCredentialsForm({ schema, defaultValues, onSubmit }) {
   const { reportError } = useServices()
   const { control, formState, handleSubmit, setError, setFocus } = useForm({

@@ -2,7 +2,7 @@
 import { useRef, useState } from 'react'
 import { useSnackbar } from '../context/SnackbarContext.js'
 
-/** Returns `{ isRunning, runTask(task) }`. `runTask` does nothing while a task runs, and shows a rejection in a snackbar. */
+/** Returns `{ isRunning, runTask(task) }`. `runTask` does nothing while a task runs. Errors go to the snackbar. */
 export function useExclusiveTask() {
   const { showError } = useSnackbar()
   const [isRunning, setIsRunning] = useState(false)

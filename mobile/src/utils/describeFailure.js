@@ -49,7 +49,11 @@ export function describeFailure(action, { storedItem, timeZone, nowMs }) {
   const message = failure.reason === 'network' ? `Could not send after ${attempts} tries` : getErrorMessage(failure)
   if (failure.reason !== 'version_conflict') return { message, tone: 'error', explanation: null, remedy }
 
-  const { change } = failure.details
-  const sentences = [change && describeConflictingChange(change, timeZone, nowMs), describeKeptContent(payload, remedy)]
+  const { change, version } = failure.details
+  const sentences = [
+    change && describeConflictingChange(change, timeZone, nowMs),
+    storedItem?.version > version && 'It has changed again since.',
+    describeKeptContent(payload, remedy),
+  ]
   return { message, tone: 'warning', explanation: sentences.filter(Boolean).join(' ') || null, remedy }
 }

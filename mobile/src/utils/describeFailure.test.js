@@ -40,6 +40,14 @@ test.each([
   expect(describeFailure(action, CONTEXT).explanation).toBe(expectedExplanation)
 })
 
+test('warns of a change that is newer than the conflict', () => {
+  const action = createFailedCompletion('version_conflict', { version: 4, change: BLOCKING_CHANGE }, {})
+
+  const { explanation } = describeFailure(action, { ...CONTEXT, storedItem: { version: 5, status: 'todo' } })
+
+  expect(explanation).toBe('Diego Ruiz moved it to Blocked at 10:38 AM. It has changed again since.')
+})
+
 test('leaves out the time when the event’s time zone is not on the phone', () => {
   const action = createFailedCompletion('version_conflict', { version: 4, change: BLOCKING_CHANGE }, {})
 

@@ -1,7 +1,8 @@
 // Puts a signed-in device in the state where some data has been neither saved nor received.
-import { PORTS } from '../../../dev/config.js'
 import { expect } from '@playwright/test'
+import { PORTS } from '../../../dev/config.js'
 import { restartApp } from './deviceActions.js'
+import { stallRequests } from './stallRequests.js'
 
 /** Restarts the app without the saved values whose key contains `keyPart`, and with Firestore never answering. */
 export async function restartWithoutSavedData(page, keyPart) {
@@ -9,9 +10,6 @@ export async function restartWithoutSavedData(page, keyPart) {
   await page.addInitScript((part) => {
     for (const key of Object.keys(localStorage)) if (key.includes(part)) localStorage.removeItem(key)
   }, keyPart)
-  await page.route(
-    (url) => Number(url.port) === PORTS.firestore,
-    () => {},
-  )
+  await stallRequests(page, PORTS.firestore)
   await restartApp(page)
 }

@@ -14,6 +14,9 @@ import CompletionHeader from './CompletionHeader.jsx'
 import { canStartCompletion } from './completionRules.js'
 import CompletionSteps from './CompletionSteps.jsx'
 
+const DONE_TEXTS = { title: 'Already completed', message: 'There is nothing left to do on this item.' }
+const PENDING_TEXTS = { title: 'Completion saved', message: 'Your team sees it as soon as it is sent.' }
+
 export default function CompleteItemScreen({ navigation, route }) {
   const { eventId, itemId } = route.params
   useOpenBoard(eventId)
@@ -33,11 +36,7 @@ export default function CompleteItemScreen({ navigation, route }) {
           <>
             <CompletionHeader itemTitle={item?.title} />
             {item ? (
-              <EmptyView
-                icon="check-circle"
-                title="Already completed"
-                message="There is nothing left to do on this item."
-              >
+              <EmptyView icon="check-circle" {...(item.pendingCompletion ? PENDING_TEXTS : DONE_TEXTS)}>
                 {backButton}
               </EmptyView>
             ) : (

@@ -2,7 +2,6 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import LoadStateView from '../../components/LoadStateView.jsx'
-import OfflineBanner from '../../components/OfflineBanner.jsx'
 import Screen from '../../components/Screen.jsx'
 import UnsentBanner from '../../components/UnsentBanner.jsx'
 import { formColumn, spacing } from '../../constants/theme.js'
@@ -12,16 +11,14 @@ import EventSections from './EventSections.jsx'
 
 export default function EventListScreen() {
   const loadState = useSelector(selectEventsLoadState)
-  const isReady = loadState === 'ready'
 
   return (
     <Screen>
       <View style={styles.top}>
         <EventListHeader />
-        {isReady && <OfflineBanner style={styles.banner} />}
         <UnsentBanner style={styles.banner} />
       </View>
-      {isReady ? <EventSections /> : <LoadStateView loadState={loadState} />}
+      {loadState === 'ready' ? <EventSections /> : <LoadStateView loadState={loadState} />}
     </Screen>
   )
 }

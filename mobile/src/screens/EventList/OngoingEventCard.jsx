@@ -19,7 +19,8 @@ export default function OngoingEventCard({ event, nowMs, onPress }) {
   const currentDay = formatCurrentDay(event, nowMs)
   const datesAndVenue = formatDatesAndVenue(event, nowMs)
   const progressText = progress?.totalCount > 0 && `${progress.doneCount} of ${progress.totalCount} done`
-  const openItemsText = `${formatCount(openItemCount, 'open item')} for you`
+  const openItemsText =
+    openItemCount > 0 ? `${formatCount(openItemCount, 'open item')} for you` : 'No open items for you'
   const label = [event.name, currentDay, datesAndVenue, progressText, openItemsText].filter(Boolean).join(', ')
 
   return (

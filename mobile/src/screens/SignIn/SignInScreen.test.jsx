@@ -1,7 +1,7 @@
 // Tests Sign In with the real client.
 import { AppError } from '@rigday/domain'
 import { fireEvent, screen } from '@testing-library/react-native'
-import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native'
+import { AccessibilityInfo, DeviceEventEmitter, Dimensions, Platform } from 'react-native'
 import { USERS_BY_ROLE } from '../../../../tests/support/native/documents.js'
 import { applyAndFlush, pressControl, renderApp, TEST_PASSWORD } from '../../../../tests/support/native/renderApp.js'
 
@@ -90,6 +90,7 @@ test('marks the fields for the password manager', async () => {
 test('gives the brand header’s room to the form while the keyboard is open', async () => {
   const [showEvent, hideEvent] =
     Platform.OS === 'ios' ? ['keyboardWillShow', 'keyboardWillHide'] : ['keyboardDidShow', 'keyboardDidHide']
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } })
   await renderApp({ role: null })
 
   await applyAndFlush(() => DeviceEventEmitter.emit(showEvent, { endCoordinates: { screenY: 500, height: 344 } }))

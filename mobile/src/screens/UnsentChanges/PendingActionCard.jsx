@@ -22,7 +22,7 @@ export default function PendingActionCard({ action }) {
   const uploadProgress = useSelector((state) => selectUploadProgress(state, action.id))
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
-  const { title, text } = describeAction(action)
+  const { text } = describeAction(action)
   const isUploading = uploadProgress !== undefined
   const options = [
     { label: 'Open item', icon: 'clipboard', onSelect: () => navigation.navigate('ItemDetail', { eventId, itemId }) },
@@ -39,7 +39,7 @@ export default function PendingActionCard({ action }) {
       />
       {isUploading && <ProgressBar fraction={uploadProgress} label="Upload" />}
       {text && <KeptText text={text} />}
-      {isMenuOpen && <OptionSheet title={title} options={options} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && <OptionSheet title="Waiting to send" options={options} onClose={() => setIsMenuOpen(false)} />}
     </Card>
   )
 }
