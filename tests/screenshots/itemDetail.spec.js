@@ -1,21 +1,34 @@
 // Every tab and sheet of Item Detail for each role, on the development data, which these tests leave unchanged.
 import { TEST_LOGINS } from '../../dev/seed/logins.js'
+import { getCards, openBoard } from '../support/browser/boardSteps.js'
 import { captureScreenshots, expect, test } from '../support/browser/fixtures.js'
 import {
   chooseStatus,
   closeSheet,
   getCommentField,
-  openItem,
-  openItemFromBoard,
+  openItemCard,
   pressButton,
   selectTab,
 } from '../support/browser/itemSteps.js'
 
 const TAB_NAMES = ['Services', 'Checklist', 'Files', 'Activity', 'Comments']
 
+async function openSeededBoard(openDevice, user) {
+  const page = await openDevice(user)
+  await openBoard(page, 'Northlight Summit')
+  return page
+}
+
+/** Starts on the Board. It searches, because most cards are outside the rendered part of the list. */
+async function openSeededItem(page, itemNumber, tabName) {
+  await page.getByLabel('Search items').fill(`#${itemNumber}`)
+  await expect(getCards(page)).toHaveCount(1)
+  await openItemCard(page, { itemNumber }, tabName)
+}
+
 async function switchToItem(page, itemNumber, tabName) {
   await pressButton(page, 'Back')
-  await openItemFromBoard(page, { itemNumber }, tabName)
+  await openSeededItem(page, itemNumber, tabName)
 }
 
 async function captureTabs(page, namePrefix) {
@@ -32,8 +45,8 @@ async function captureSheet(page, buttonName, screenshotName) {
 }
 
 test('Item Detail tabs, as a producer', async ({ openDevice }) => {
-  const page = await openDevice(TEST_LOGINS.producer)
-  await openItem(page, { itemNumber: '14' })
+  const page = await openSeededBoard(openDevice, TEST_LOGINS.producer)
+  await openSeededItem(page, '14')
   await captureTabs(page, 'item-tab')
 
   await page.getByText('#14 · Northlight Summit').click()
@@ -44,11 +57,18 @@ test('Item Detail tabs, as a producer', async ({ openDevice }) => {
   await captureScreenshots(page, 'item-sheet-comment')
   await pressButton(page, 'Edit comment')
   await captureScreenshots(page, 'item-comment-edit')
+
+  await selectTab(page, 'Files')
+  await captureSheet(page, 'Options for', 'item-sheet-file')
+  await page.context().setOffline(true)
+  await page.getByText('Point 3 bridle.png').click()
+  await expect(page.getByText('Not saved on this phone')).toBeVisible()
+  await captureScreenshots(page, 'item-viewer-not-saved')
 })
 
 test('Item Detail sheets, as a producer', async ({ openDevice }) => {
-  const page = await openDevice(TEST_LOGINS.producer)
-  await openItem(page, { itemNumber: 'Q1' })
+  const page = await openSeededBoard(openDevice, TEST_LOGINS.producer)
+  await openSeededItem(page, 'Q1')
   await captureSheet(page, 'More actions', 'item-sheet-more')
   await captureSheet(page, 'Change status', 'item-sheet-status-forbidden')
 
@@ -61,8 +81,8 @@ test('Item Detail sheets, as a producer', async ({ openDevice }) => {
 })
 
 test('Item Detail when done, flagged and in the viewer, as a producer', async ({ openDevice }) => {
-  const page = await openDevice(TEST_LOGINS.producer)
-  await openItem(page, { itemNumber: '17' })
+  const page = await openSeededBoard(openDevice, TEST_LOGINS.producer)
+  await openSeededItem(page, '17')
   await captureScreenshots(page, 'item-attention')
 
   await switchToItem(page, '8')
@@ -75,8 +95,8 @@ test('Item Detail when done, flagged and in the viewer, as a producer', async ({
 })
 
 test('Item Detail when blocked, done and empty, as a crew lead', async ({ openDevice }) => {
-  const page = await openDevice(TEST_LOGINS.lead)
-  await openItem(page, { itemNumber: '9' })
+  const page = await openSeededBoard(openDevice, TEST_LOGINS.lead)
+  await openSeededItem(page, '9')
   await captureScreenshots(page, 'item-lead-blocked')
   await switchToItem(page, '8', 'Activity')
   await captureScreenshots(page, 'item-lead-done')
@@ -85,8 +105,8 @@ test('Item Detail when blocked, done and empty, as a crew lead', async ({ openDe
 })
 
 test('Item Detail with and without access, as a vendor', async ({ openDevice }) => {
-  const page = await openDevice(TEST_LOGINS.vendor)
-  await openItem(page, { itemNumber: '22' })
+  const page = await openSeededBoard(openDevice, TEST_LOGINS.vendor)
+  await openSeededItem(page, '22')
   await captureScreenshots(page, 'item-vendor-checklist')
   await selectTab(page, 'Files')
   await page.getByText('Hall A floor plan.png').click()

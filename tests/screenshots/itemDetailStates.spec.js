@@ -38,6 +38,8 @@ const createPdf = (name, sizeBytes = 240_000) => ({
   buffer: Buffer.alloc(sizeBytes),
 })
 
+const isFirestoreUrl = (url) => Number(url.port) === PORTS.firestore
+
 async function openNewItem(openDevice) {
   const { event, producer, lead } = await createEventWithCrew()
   const item = await createTestItem(event, {
@@ -132,7 +134,6 @@ test('Item Detail loading and not saved', async ({ openDevice }) => {
   await openCard(page, event.name)
   await expect(page.getByTestId('board-card')).toBeVisible()
 
-  const isFirestoreUrl = (url) => Number(url.port) === PORTS.firestore
   const leaveUnanswered = () => {}
   await page.route(isFirestoreUrl, leaveUnanswered)
   await openCard(page, item.title)
@@ -141,6 +142,20 @@ test('Item Detail loading and not saved', async ({ openDevice }) => {
   await page.context().setOffline(true)
   await expect(page.getByText('Not saved on this phone')).toBeVisible()
   await captureScreenshots(page, 'item-not-saved')
+})
+
+test('Item Detail with a tab that failed to load', async ({ openDevice }) => {
+  const { event, lead } = await createEventWithCrew()
+  const item = await createTestItem(event, { title: 'Tune the PA' })
+  const page = await openDevice(lead)
+
+  // The rules refuse a listener on a collection that they do not name.
+  await page.route(isFirestoreUrl, (route) =>
+    route.continue({ postData: route.request().postData()?.replaceAll('checklist', 'unnamed') }),
+  )
+  await openItem(page, item)
+  await expect(page.getByText('Could not load this')).toBeVisible()
+  await captureScreenshots(page, 'item-error')
 })
 
 async function addLongestRecords(item, author) {
@@ -209,4 +224,11 @@ test('Item Detail with the longest content', async ({ openDevice }) => {
   await expect(page.getByText('60. Fly')).toBeInViewport()
   await postComment(page, '@Alex Kim check rigging')
   await captureScreenshots(page, 'item-longest-comments')
+
+  await getCommentField(page).clear()
+  await page.getByRole('button', { name: 'Show earlier' }).scrollIntoViewIfNeeded()
+  await captureScreenshots(page, 'item-longest-paging')
+  await pressButton(page, 'Show earlier')
+  await expect(page.getByRole('button', { name: 'Show earlier' })).toBeHidden()
+  await expect(page.getByText('11. Fly')).toBeInViewport()
 })

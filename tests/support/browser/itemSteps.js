@@ -19,11 +19,9 @@ export async function createEventWithCrew() {
   return { event, producer, lead, vendor }
 }
 
-/** Starts on the Board. It searches, because the card may be outside the rendered part of the list. */
-export async function openItemFromBoard(page, { itemNumber }, tabName = 'Checklist') {
-  await page.getByLabel('Search items').fill(`#${itemNumber}`)
-  await expect(page.getByTestId('board-card')).toHaveCount(1)
-  await page.getByTestId('board-card').click()
+/** Starts on the Board, with the card of `item` on screen. */
+export async function openItemCard(page, item, tabName = 'Checklist') {
+  await page.getByRole('button', { name: `, item ${item.itemNumber},` }).click()
   await selectTab(page, tabName)
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toBeHidden()
 }
@@ -31,7 +29,8 @@ export async function openItemFromBoard(page, { itemNumber }, tabName = 'Checkli
 /** Starts on Event List. */
 export async function openItem(page, item, tabName) {
   await openCard(page, EVENT_NAME)
-  await openItemFromBoard(page, item, tabName)
+  await expect(page.getByText('Live', { exact: true })).toBeVisible()
+  await openItemCard(page, item, tabName)
 }
 
 export async function closeSheet(page) {

@@ -32,10 +32,10 @@ test('a tick counts at once and is pending until the server confirms it', async 
 })
 
 describe('a refused tick', () => {
-  async function renderRefusedTick() {
+  async function renderRefusedTick(reason = 'not_permitted') {
     const app = await renderItemDetail({ records })
     await pressControl('Float and level', 'checkbox')
-    await app.refuseRequest('not_permitted')
+    await app.refuseRequest(reason)
     return app
   }
 
@@ -46,6 +46,13 @@ describe('a refused tick', () => {
     await pressControl('Retry Float and level')
 
     expect(getRequests()).toHaveLength(2)
+  })
+
+  test('has no Retry when sending it again cannot succeed', async () => {
+    await renderRefusedTick('not_found')
+
+    expect(getEntry('Float and level')).toHaveTextContent(/Not sent/)
+    expect(screen.queryByRole('button', { name: 'Retry Float and level' })).toBeNull()
   })
 
   test('can be discarded from its menu', async () => {

@@ -1,12 +1,12 @@
 // Everything above the tabs: the top bar, notices about unsent work and, unless compact, the item's summary.
 import { useState } from 'react'
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { Keyboard, useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 import { STATUS_APPEARANCE } from '../../../constants/statuses.js'
-import { formColumn, spacing } from '../../../constants/theme.js'
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js'
 import { useKeyboardVisible } from '../../../hooks/useKeyboardVisible.js'
 import { useItemContext } from '../ItemContext.js'
+import HeaderScrollView from './HeaderScrollView.jsx'
 import ItemNotices from './ItemNotices.jsx'
 import ItemSummary from './ItemSummary.jsx'
 import ItemTopBar from './ItemTopBar.jsx'
@@ -40,12 +40,7 @@ export default function ItemHeader() {
         onToggle={toggleSummary}
       />
       {!isKeyboardVisible && (
-        <ScrollView
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          style={styles.region}
-          contentContainerStyle={styles.content}
-        >
+        <HeaderScrollView>
           <ItemNotices failedItemActions={failedItemActions} failedRecordCount={failedRecordCount} />
           {isExpanded ? (
             <ItemSummary />
@@ -54,14 +49,8 @@ export default function ItemHeader() {
               <WarningLabels />
             </LabelRow>
           )}
-        </ScrollView>
+        </HeaderScrollView>
       )}
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  // The region scrolls past this height, so that no content squeezes out the tabs.
-  region: { flexGrow: 0, maxHeight: '48%' },
-  content: { ...formColumn, gap: spacing.sm, paddingHorizontal: spacing.lg },
-})

@@ -9,29 +9,23 @@ import RowGroup from '../../../components/RowGroup.jsx'
 import TextField from '../../../components/TextField.jsx'
 import { STATUS_APPEARANCE } from '../../../constants/statuses.js'
 import { useSnackbar } from '../../../context/SnackbarContext.js'
-import { useItemContext } from '../ItemContext.js'
 import { useActionForm } from '../useActionForm.js'
 import { useItemCommands } from '../useItemCommands.js'
 import { getStatusOptions } from './statusOptions.js'
 import StatusRow from './StatusRow.jsx'
+import { useUndoMove } from './useUndoMove.js'
 
 /** `baseItem` is the item as it was on screen when the sheet opened. */
 export default function ChangeStatusSheet({ baseItem, onClose }) {
-  const { enqueueAction } = useItemContext()
+  const undoMove = useUndoMove(baseItem)
   const { openCompleteItem } = useItemCommands(baseItem)
   const { showSnackbar } = useSnackbar()
   const { errorMessage, clearError, submitAction, confirmClose } = useActionForm()
   const [selectedStatus, setSelectedStatus] = useState(baseItem.status)
   const [blockedReason, setBlockedReason] = useState('')
 
-  const baseVersion = baseItem.version
   const isChanged = selectedStatus !== baseItem.status
   const isBlocking = isChanged && selectedStatus === 'blocked'
-
-  // The server accepts the move's own baseVersion again only while every later change came from this phone.
-  function undoMove() {
-    enqueueAction('changeStatus', { status: baseItem.status, blockedReason: baseItem.blockedReason }, { baseVersion })
-  }
 
   function closeAndOfferUndo() {
     onClose()
@@ -44,7 +38,7 @@ export default function ChangeStatusSheet({ baseItem, onClose }) {
 
   function saveStatus() {
     const payload = { status: selectedStatus, blockedReason: isBlocking ? blockedReason : null }
-    submitAction('changeStatus', payload, { baseVersion, onSaved: closeAndOfferUndo })
+    submitAction('changeStatus', payload, { baseVersion: baseItem.version, onSaved: closeAndOfferUndo })
   }
 
   function changeReason(text) {

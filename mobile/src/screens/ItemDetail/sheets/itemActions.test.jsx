@@ -89,6 +89,19 @@ describe('Change status', () => {
     expect(getRequests()[1]).toMatchObject({ baseVersion: 3, payload: { status: 'blocked', blockedReason: 'No lift' } })
   })
 
+  test('Undo sends nothing once the item is done', async () => {
+    const { changeItem, confirmRequest, getRequests } = await renderItemDetail()
+    await chooseStatus('To do')
+    await pressControl('Save')
+    await confirmRequest()
+    await changeItem({ status: 'done', version: 5 })
+
+    await pressControl('Undo')
+
+    expect(getRequests()).toHaveLength(1)
+    expect(screen.getByText('That move can no longer be undone.')).toBeOnTheScreen()
+  })
+
   test('a conflict shows on the item, and Retry sends the reviewed version', async () => {
     const { changeItem, refuseRequest, getRequests } = await renderItemDetail()
     await chooseStatus('To do')
