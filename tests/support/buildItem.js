@@ -1,22 +1,9 @@
 // Builds items in memory for tests of the board's logic.
+import { buildItemDocument } from './native/documents.js'
 
 /** Returns a To do item with no time, location, assignee or tag, overridden by `fields`. Its id is its title. */
 export function buildItem({ title = 'Item', ...fields } = {}) {
-  return {
-    id: title,
-    title,
-    itemNumber: null,
-    description: null,
-    status: 'todo',
-    locationId: null,
-    startsAt: null,
-    endsAt: null,
-    assigneeIds: [],
-    tags: [],
-    needsAttention: false,
-    completedAt: null,
-    ...fields,
-  }
+  return buildItemDocument({ id: title, title, itemNumber: null, ...fields })
 }
 
 export function getTitles(items) {

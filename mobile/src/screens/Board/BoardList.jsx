@@ -11,7 +11,7 @@ import GroupHeader from './GroupHeader.jsx'
 import NowLine from './NowLine.jsx'
 
 const NOW_LINE_VIEW_POSITION = 0.5
-// With this on, a card that arrives at the top of the list lands above the visible area.
+// Maintaining the position would put a card that arrives at the top of the list above the visible area.
 const CONTENT_POSITION = { disabled: true }
 
 const getRowId = (row) => row.id

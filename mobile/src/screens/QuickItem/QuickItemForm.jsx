@@ -34,7 +34,7 @@ export default function QuickItemForm({ event }) {
     if (await dialogs.confirm(DISCARD_QUESTION)) navigation.dispatch(data.action)
   })
 
-  // Going back waits for the render that turns the question off. Open reaches an item that the Board's filters hide.
+  // goBack must follow the render that disables usePreventRemove. The Board's filters may hide the item, hence Open.
   useEffect(() => {
     if (!isSaved) return
     navigation.goBack()

@@ -43,6 +43,6 @@ export default function CardSummary({ item, details }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
-  number: { marginTop: 3 },
+  number: { marginTop: 2 },
   aside: { alignItems: 'flex-end', gap: spacing.xs },
 })
