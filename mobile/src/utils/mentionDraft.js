@@ -1,6 +1,6 @@
 // Edits a comment draft, `{ text, choices }`. A choice, `{ start, end, userId }`, ties a range of `text` to one member.
 import { canReadItem } from '@rigday/domain'
-import { createNameIndex, findCompletions, findMentions } from './mentions.js'
+import { createNameIndex, findCompletions, findMentions, isDelimited } from './mentions.js'
 
 export const EMPTY_DRAFT = { text: '', choices: [] }
 
@@ -59,8 +59,13 @@ export function addChoice(draft, range, member) {
   return { ...draft, choices: [...draft.choices, { start: range.start, end: range.end, userId: member.userId }] }
 }
 
+/** A choice that typing has joined to a word stays in the draft, and applies again once a space separates them. */
+function getActiveChoices(draft) {
+  return draft.choices.filter((choice) => isDelimited(draft.text, choice))
+}
+
 function hasChoiceAt(draft, start) {
-  return draft.choices.some((choice) => choice.start === start)
+  return getActiveChoices(draft).some((choice) => choice.start === start)
 }
 
 /** Returns the completions at `cursorIndex`, with the members who cannot read `item` last, or null. */
@@ -76,7 +81,7 @@ export function getSuggestions(draft, cursorIndex, nameIndex, item) {
 /** Returns the mentions of `draft` in text order. A chosen mention has one member, or none if they left the event. */
 function findDraftMentions(draft, nameIndex) {
   const allMembers = [...nameIndex.membersByName.values()].flat()
-  const chosenMentions = draft.choices.map(({ start, end, userId }) => ({
+  const chosenMentions = getActiveChoices(draft).map(({ start, end, userId }) => ({
     start,
     end,
     members: allMembers.filter((member) => member.userId === userId),

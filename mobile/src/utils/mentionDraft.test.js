@@ -48,11 +48,19 @@ describe('changeDraftText', () => {
     ['its last letter is deleted', 'hi @Alex Ki ok', 12, []],
     ['its "@" is deleted', 'hi Alex Kim ok', 4, []],
     ['it is overwritten with another name', 'hi @Ann Lee ok', 4, ['annLee']],
+    ['its name becomes a longer word', 'hi @Alex Kimball ok', 12, []],
+    ['it becomes part of an e-mail address', 'hi dock@Alex Kim ok', 3, []],
     ['everything is deleted', '', 0, []],
   ])('updates a chosen mention when %s', (_description, text, cursorIndex, expectedMentionIds) => {
     const draft = changeDraftText(createDraft('hi @Alex Kim ok', [alexTeam]), text, cursorIndex)
 
     expect(resolveDraft(draft)).toMatchObject({ mentionIds: expectedMentionIds, ambiguousMention: null })
+  })
+
+  test('keeps a choice while a word is typed directly before it', () => {
+    const joinedDraft = changeDraftText(createDraft('@Alex Kim', [alexTeam]), 'Hi@Alex Kim', 0)
+
+    expect(resolveDraft(changeDraftText(joinedDraft, 'Hi @Alex Kim', 2)).mentionIds).toEqual(['alexTeam'])
   })
 
   test.each([

@@ -10,6 +10,11 @@ function isWordCharacter(character = '') {
   return WORD_CHARACTER.test(character) && !UNSPACED_SCRIPT_CHARACTER.test(character)
 }
 
+/** Returns whether the range from the "@" at `start` to `end` neither follows a word nor ends inside one. */
+export function isDelimited(text, { start, end }) {
+  return !isWordCharacter(text[start - 1]) && !(isWordCharacter(text[end - 1]) && isWordCharacter(text[end]))
+}
+
 /** Returns the index of every "@" in `text`, except those inside a word, as in an e-mail address. */
 function findTriggerIndexes(text) {
   return [...text.matchAll(/@/g)].map((match) => match.index).filter((index) => !isWordCharacter(text[index - 1]))
@@ -32,7 +37,7 @@ export function createNameIndex(members) {
 function matchLongestName(text, start, { membersByName, maxTypedLength }) {
   const nameStart = start + 1
   for (let end = Math.min(text.length, nameStart + maxTypedLength); end > nameStart; end -= 1) {
-    if (isWordCharacter(text[end - 1]) && isWordCharacter(text[end])) continue
+    if (!isDelimited(text, { start, end })) continue
 
     const members = membersByName.get(normalizeSearchText(text.slice(nameStart, end)))
     if (members) return { start, end, members }

@@ -28,7 +28,7 @@ export default function ImageViewerContent({ name, mimeType, storageKey, path })
   const { palette } = useTheme()
   const { sharing } = useServices()
   const { runTask } = useExclusiveTask()
-  const { uri, error, retry } = useLocalUri({ storageKey, path, name })
+  const { uri, error, retry } = useLocalUri({ storageKey, path })
   const [hasDecodeFailed, setHasDecodeFailed] = useState(false)
   const openInAnotherApp = () => runTask(() => sharing.openFile(uri, { name, mimeType }))
 

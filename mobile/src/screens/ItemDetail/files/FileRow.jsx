@@ -1,5 +1,4 @@
 // One file: its name, size and uploader, or the state of its transfer.
-import prettyBytes from 'pretty-bytes'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { canApplyAction } from '@rigday/domain'
@@ -10,45 +9,30 @@ import Label from '../../../components/Label.jsx'
 import PressableScale from '../../../components/PressableScale.jsx'
 import { spacing } from '../../../constants/theme.js'
 import { useLargeText } from '../../../hooks/useLargeText.js'
-import { selectUploadProgress } from '../../../store/queueSelectors.js'
 import { selectIsFileSaved } from '../../../store/storedSelectors.js'
 import { useItemContext } from '../ItemContext.js'
-import RecordCaption from '../list/RecordCaption.jsx'
 import RecordControls from '../list/RecordControls.jsx'
 import TransferProgress from '../TransferProgress.jsx'
 import CancelUploadButton from './CancelUploadButton.jsx'
+import FileCaption from './FileCaption.jsx'
 import FileOptionsSheet from './FileOptionsSheet.jsx'
 import FilePreview from './FilePreview.jsx'
 
 /** `downloadFraction` is defined while the file is being fetched in order to open it. */
 export default function FileRow({ file, downloadFraction, onPress, onCancelDownload }) {
   const { member, openSheet } = useItemContext()
-  const uploadFraction = useSelector((state) => selectUploadProgress(state, file.actionId))
   const isSaved = useSelector((state) => selectIsFileSaved(state, file.storageKey))
   const isTextLarge = useLargeText()
   const isDownloading = downloadFraction !== undefined && !isSaved
   const isOwnFile = canApplyAction('deleteFile', member, file)
   const hasControl = isOwnFile || isDownloading
 
-  function renderCaption() {
-    if (isDownloading) return <TransferProgress label="Downloading" fraction={downloadFraction} />
-    if (file.uploadState === 'failed')
-      return (
-        <AppText variant="caption" tone="error">
-          Upload failed
-        </AppText>
-      )
-    if (uploadFraction !== undefined) return <TransferProgress label="Uploading" fraction={uploadFraction} />
-
-    const details = [file.sizeBytes && prettyBytes(file.sizeBytes), file.uploaderName].filter(Boolean).join(' · ')
-    return <RecordCaption syncState={file.syncState}>{details}</RecordCaption>
-  }
-
   function renderControl() {
-    if (isDownloading)
+    if (isDownloading) {
       return (
         <IconButton variant="plain" icon="x" label={`Cancel download of ${file.name}`} onPress={onCancelDownload} />
       )
+    }
     if (file.path && file.uploadState === 'pending') return <CancelUploadButton file={file} />
     return (
       <RecordControls
@@ -73,7 +57,11 @@ export default function FileRow({ file, downloadFraction, onPress, onCancelDownl
             <AppText variant="bodyStrong" numberOfLines={2}>
               {file.name}
             </AppText>
-            {renderCaption()}
+            {isDownloading ? (
+              <TransferProgress label="Downloading" fraction={downloadFraction} />
+            ) : (
+              <FileCaption file={file} />
+            )}
           </View>
           {isSaved && <Label icon="download" tone="success" text="Saved" />}
         </View>
