@@ -11,6 +11,13 @@ import { StartupError } from './startupChecks.js'
 const READY_LINE = 'emulators-ready'
 const SHUTDOWN_TIMEOUT_MS = 4000
 
+const DEFAULT_ENVIRONMENT = {
+  NO_UPDATE_NOTIFIER: '1',
+  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+  // Without the optimizing compiler and the concurrent collector, a short run costs the Firestore emulator half the CPU.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+}
+
 const CLI_ARGUMENTS = [
   'emulators:exec',
   '--only=auth,firestore,functions',
@@ -41,7 +48,7 @@ export async function startEmulators(configPath) {
   const logPath = join(dirname(configPath), 'emulators.log')
   const cli = spawn('firebase', [...CLI_ARGUMENTS, `--config=${configPath}`], {
     cwd: dirname(configPath),
-    env: { ...process.env, NO_UPDATE_NOTIFIER: '1', FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+    env: { ...DEFAULT_ENVIRONMENT, ...process.env },
     detached: true,
   })
   const exitEvent = once(cli, 'exit')
