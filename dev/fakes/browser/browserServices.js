@@ -2,9 +2,11 @@
 import { permissions } from '@rigday/mobile/src/services/permissions.js'
 import BrowserDateTimeDialog from './BrowserDateTimeDialog.jsx'
 import { browserFileStorage } from './browserFileStorage.js'
+import { browserNetwork } from './browserNetwork.js'
 
 export const browserServices = {
   fileStorage: browserFileStorage,
+  network: browserNetwork,
   DateTimeDialog: BrowserDateTimeDialog,
 
   dialogs: {
