@@ -7,7 +7,7 @@ const DELETED = { isDeleted: true }
 /** For each kind, the `[type, detail]` of its Activity entry and the fields that it leaves on its record. */
 const EXPECTATIONS = {
   changeStatus: ({ status }) => ({ activity: ['status_changed', status], fields: { status } }),
-  completeItem: ({ note }) => ({ activity: ['completed', note], fields: { status: 'done' } }),
+  completeItem: ({ note }) => ({ activity: ['completed', note], fields: { status: 'done', needsAttention: false } }),
   reopenItem: () => ({ activity: ['status_changed', 'in_progress'], fields: { status: 'in_progress' } }),
   assignItem: ({ assigneeIds }) => ({ activity: ['assigned'], fields: { assigneeIds } }),
   setNeedsAttention: (fields) => ({ activity: ['attention_changed', fields.needsAttention], fields }),

@@ -1,7 +1,10 @@
 // What can happen to a phone between two actions.
+import assert from 'node:assert/strict'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { selectItems } from '../../mobile/src/store/optimisticSelectors.js'
-import { selectUnsentActions } from '../../mobile/src/store/queueSelectors.js'
+import { selectUnsentActions, selectUnsentCounts } from '../../mobile/src/store/queueSelectors.js'
+import { selectIsOnline } from '../../mobile/src/store/storedSelectors.js'
+import { waitUntil } from '../support/waitUntil.js'
 import { dropReply, dropRequest } from '../support/writePath/openPhone.js'
 import { chooseOption } from './chooseOption.js'
 
@@ -49,9 +52,25 @@ async function reviewFailures({ phone, ledger, choice }) {
   }
 }
 
+/** A foreground ends every retry delay, so that a scenario never waits for one. */
+export function skipRetryDelays(phone) {
+  const isWaiting = phone.select(selectUnsentActions).some((action) => action.lastFailedAt !== null)
+  if (isWaiting) phone.device.appState.setActive(true)
+}
+
+/** Keeps the steps from outrunning the server, which would leave every action based on the first version. */
+function waitForOutcome({ phone }) {
+  return waitUntil(() => {
+    skipRetryDelays(phone)
+    const { pendingCount, failedCount } = phone.select(selectUnsentCounts)
+    assert.ok(!phone.select(selectIsOnline) || pendingCount === 0 || failedCount > 0, 'The queue is stuck')
+  })
+}
+
 export const DISTURBANCES = {
   none: { weight: 20, run: () => {} },
-  pause: { weight: 20, run: ({ choice }) => sleep(choice % MAX_PAUSE_MS) },
+  waitForOutcome: { weight: 15, run: waitForOutcome },
+  pause: { weight: 10, run: ({ choice }) => sleep(choice % MAX_PAUSE_MS) },
   openAnyItem: { weight: 12, run: openAnyItem },
   reviewFailures: { weight: 15, run: reviewFailures },
   disconnect: { weight: 3, run: ({ phone }) => phone.setOnline(false) },

@@ -8,7 +8,7 @@ import { sampleScenario } from './sampleScenario.js'
 // The emulator resends a listener's whole result on each change, so many small events run faster than a large one.
 const ACTIONS_PER_SCENARIO = 250
 // While one scenario waits for a reconnect or a pause, the others keep the emulator busy.
-const WORKER_COUNT = 3
+const WORKER_COUNT = 4
 const FAULT_NAMES = ['lost', 'duplicated', 'diverged']
 
 const integerSchema = v.pipe(v.string(), v.digits(), v.transform(Number), v.safeInteger())

@@ -7,7 +7,7 @@ import { checkConvergence } from './checkConvergence.js'
 import { checkServer } from './checkServer.js'
 import { chooseOption } from './chooseOption.js'
 import { createLedger } from './createLedger.js'
-import { discardFailedAction, DISTURBANCES, openAnyItem, takeFailedActions } from './disturbances.js'
+import { discardFailedAction, DISTURBANCES, openAnyItem, skipRetryDelays, takeFailedActions } from './disturbances.js'
 import { readServerState } from './readServerState.js'
 import { createActionInput } from './userActions.js'
 
@@ -58,7 +58,7 @@ async function drainQueue(phone, ledger) {
   phone.setOnline(true)
   await waitUntil(
     async () => {
-      phone.device.appState.setActive(true)
+      skipRetryDelays(phone)
       for (const action of takeFailedActions({ phone, ledger })) {
         if (action.failure.reason !== 'network') await discardFailedAction({ phone, ledger }, action)
       }

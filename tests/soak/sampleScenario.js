@@ -12,7 +12,7 @@ function chooseByWeight(definitionsByName) {
 const stepArbitrary = fc.record({
   phoneIndex: fc.nat(),
   disturbance: chooseByWeight(DISTURBANCES),
-  kind: chooseByWeight(USER_ACTIONS),
+  kinds: fc.array(chooseByWeight(USER_ACTIONS), { minLength: 4, maxLength: 4 }),
   choice: fc.nat(),
 })
 

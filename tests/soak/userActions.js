@@ -43,7 +43,7 @@ export const USER_ACTIONS = {
   addChecklistEntry: { weight: 4, getPayload: ({ text, choice }) => ({ entryId: text, text, sortOrder: choice }) },
   renameChecklistEntry: { weight: 4, getPayload: ({ entry, text }) => entry && { entryId: entry.id, text } },
   deleteChecklistEntry: { weight: 2, getPayload: ({ entry }) => entry && { entryId: entry.id } },
-  addComment: { weight: 2, getPayload: ({ text }) => ({ commentId: text, body: text, mentionIds: [] }) },
+  addComment: { weight: 8, getPayload: ({ text }) => ({ commentId: text, body: text, mentionIds: [] }) },
   editComment: {
     weight: 6,
     getPayload: ({ comment, text }) => comment && { commentId: comment.id, body: text, mentionIds: [] },
@@ -71,15 +71,17 @@ function readScreen(phone, choice) {
   }
 }
 
-/** Returns the input of an action of `kind` on the open item, or of a comment if the screen does not offer `kind`. */
-export async function createActionInput(phone, { kind, choice }, userIds) {
+/** Returns the input of the first of `kinds` that the open item's screen offers, or else of a comment. */
+export async function createActionInput(phone, { kinds, choice }, userIds) {
   const screen = { ...readScreen(phone, choice), phone, choice, userIds, text: randomUUID() }
-  const { id: itemId, eventId } = screen.item
+  const { id: itemId, eventId, version: baseVersion } = screen.item
   const member = phone.select(selectCurrentMember, eventId)
-  const ownedRecord = { editComment: screen.comment, deleteComment: screen.comment, deleteFile: screen.file }[kind]
+  const ownedRecords = { editComment: screen.comment, deleteComment: screen.comment, deleteFile: screen.file }
 
-  const payload =
-    canApplyAction(kind, member, ownedRecord ?? screen.item) && (await USER_ACTIONS[kind].getPayload(screen))
-  if (!payload) return { kind: 'addComment', itemId, payload: USER_ACTIONS.addComment.getPayload(screen) }
-  return { kind, itemId: kind === 'createQuickItem' ? screen.text : itemId, payload, baseVersion: screen.item.version }
+  for (const kind of kinds) {
+    const isPermitted = canApplyAction(kind, member, ownedRecords[kind] ?? screen.item)
+    const payload = isPermitted && (await USER_ACTIONS[kind].getPayload(screen))
+    if (payload) return { kind, itemId: kind === 'createQuickItem' ? screen.text : itemId, payload, baseVersion }
+  }
+  return { kind: 'addComment', itemId, payload: USER_ACTIONS.addComment.getPayload(screen) }
 }
