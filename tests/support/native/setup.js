@@ -2,6 +2,9 @@
 import 'react-native-gesture-handler/jestSetup.js'
 import { configure } from '@testing-library/react-native'
 
+// React's development build captures a stack for every element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10
+
 configure({ asyncUtilTimeout: 10_000 })
 
 jest.mock(
