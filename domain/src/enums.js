@@ -1,5 +1,4 @@
 // Enumerated values of the data model.
-export const ROLES = ['producer', 'crew_lead', 'vendor', 'team']
 export const ITEM_STATUSES = ['todo', 'in_progress', 'blocked', 'done']
 export const EVENT_STATUSES = ['planning', 'live', 'closed']
 
