@@ -3,11 +3,14 @@ import { FieldValue } from 'firebase-admin/firestore'
 import { createIfAbsent, getCollection } from '../services/documents.js'
 import { hashParts } from './hashParts.js'
 
+export function getNotificationReference(userId, causeId, { type, attentionReason }) {
+  return getCollection('notifications').doc(hashParts([userId, causeId, type, attentionReason]))
+}
+
 /** Creates at most one notification per member, `causeId` and kind of `content`, however often a trigger runs. */
 export async function notifyMembers(members, { causeId, itemId = null, content }) {
-  const creations = members.map(({ userId, eventId }) => {
-    const notificationId = hashParts([userId, causeId, content.type, content.attentionReason])
-    return createIfAbsent(getCollection('notifications').doc(notificationId), {
+  const creations = members.map(({ userId, eventId }) =>
+    createIfAbsent(getNotificationReference(userId, causeId, content), {
       userId,
       eventId,
       itemId,
@@ -15,7 +18,7 @@ export async function notifyMembers(members, { causeId, itemId = null, content }
       ...content,
       read: false,
       createdAt: FieldValue.serverTimestamp(),
-    })
-  })
+    }),
+  )
   await Promise.all(creations)
 }

@@ -118,6 +118,23 @@ describe('trigger', () => {
     expect(await readNotifications()).toMatchObject([{ userId: teamMember.id }])
   })
 
+  test('replaces the text of a notification when its comment is edited', async () => {
+    await handleCommentWritten(await captureMentions('addComment', [producer]))
+    const editComment = () => sendComment('editComment', { body: 'Rigging is fine', mentionIds: [producer.id] })
+
+    await handleCommentWritten(await captureCommentWrite(editComment))
+
+    expect(await readNotifications()).toMatchObject([{ userId: producer.id, text: 'Rigging is fine' }])
+  })
+
+  test.each(['deleteComment', 'editComment'])('deletes the notification when %s removes its mention', async (kind) => {
+    await handleCommentWritten(await captureMentions('addComment', [producer]))
+
+    await handleCommentWritten(await captureMentions(kind, []))
+
+    expect(await readNotifications()).toEqual([])
+  })
+
   test('notifies only members when the web writes the comment', async () => {
     const comment = {
       authorId: 'organizer',
