@@ -27,7 +27,7 @@ const PERMISSION_CHECKS = {
 }
 
 export function canReadAllItems(member) {
-  return member.role !== 'vendor'
+  return isProducerOrLead(member) || member.role === 'team'
 }
 
 export function canReadItem(member, item) {

@@ -2,7 +2,7 @@
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore'
 
 /** Fields that the backend computes with, and that an item written by hand may lack. */
-const ITEM_DEFAULTS = { assigneeIds: [], checklistDoneCount: 0, checklistTotalCount: 0 }
+const ITEM_DEFAULTS = { version: 1, assigneeIds: [], checklistDoneCount: 0, checklistTotalCount: 0 }
 
 export const getCollection = (name) => getFirestore().collection(name)
 export const getUserReference = (userId) => getCollection('users').doc(userId)
