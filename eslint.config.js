@@ -44,6 +44,13 @@ export default defineConfig([
     files: ['mobile/**/*.jsx'],
     plugins: { 'react-native-a11y': accessibilityPlugin },
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXElement[openingElement.name.name='View'] > JSXExpressionContainer > Literal",
+          message: 'On a phone, a string must be inside a Text.',
+        },
+      ],
       'react-native-a11y/has-valid-accessibility-descriptors': 'error',
       'react-native-a11y/has-valid-accessibility-role': 'error',
       'react-native-a11y/no-nested-touchables': 'error',

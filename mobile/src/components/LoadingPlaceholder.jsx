@@ -9,7 +9,7 @@ import { useStyles } from '../hooks/useStyles.js'
 import Card from './Card.jsx'
 
 const TITLE_WIDTHS = ['72%', '56%', '80%', '64%']
-const SHIMMER_WIDTH = 160
+const HIGHLIGHT_BAND_WIDTH = 160
 const SHIMMER_DURATION_MS = 1400
 
 /** `shape` is 'cards' for board cards or 'rows' for rows with a leading tile. */
@@ -17,7 +17,7 @@ export default function LoadingPlaceholder({ shape = 'rows' }) {
   const { palette } = useTheme()
   const styles = useStyles(createStyles)
   const isMotionReduced = useReducedMotion()
-  const [translateX] = useState(() => new Animated.Value(-SHIMMER_WIDTH))
+  const [translateX] = useState(() => new Animated.Value(-HIGHLIGHT_BAND_WIDTH))
 
   useEffect(() => {
     if (isMotionReduced) return undefined
@@ -59,5 +59,5 @@ const createStyles = (palette) =>
     caption: { width: '44%', height: 12 },
     label: { width: 72, height: 22 },
     avatar: { width: 28, height: 28, alignSelf: 'flex-end', borderRadius: radii.pill },
-    shimmer: { position: 'absolute', top: 0, bottom: 0, left: 0, width: SHIMMER_WIDTH },
+    shimmer: { position: 'absolute', top: 0, bottom: 0, left: 0, width: HIGHLIGHT_BAND_WIDTH },
   })
