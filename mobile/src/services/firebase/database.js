@@ -56,7 +56,7 @@ function applyQuerySnapshot(records, querySnapshot) {
 
 export function createDatabase(firestore) {
   const runReconnect = pLimit(1)
-  const send = (sendRequest) => runRequest(sendRequest, toAppError)
+  const runDatabaseRequest = (sendRequest) => runRequest(sendRequest, toAppError)
 
   function buildQuery(query, cursor) {
     const constraints = (query.where ?? []).map((filter) => where(...filter))
@@ -69,12 +69,12 @@ export function createDatabase(firestore) {
   return {
     /** Reads from the server. Pass `nextCursor` as `cursor` for the next page; it is null after the last one. */
     async getPage(query, cursor = null) {
-      const { docs } = await send(() => getDocsFromServer(buildQuery(query, cursor)))
+      const { docs } = await runDatabaseRequest(() => getDocsFromServer(buildQuery(query, cursor)))
       return { records: docs.map(toRecord), nextCursor: docs.length === query.limit ? docs.at(-1) : null }
     },
 
     async getCount(query) {
-      const snapshot = await send(() => getCountFromServer(buildQuery(query)))
+      const snapshot = await runDatabaseRequest(() => getCountFromServer(buildQuery(query)))
       return snapshot.data().count
     },
 
@@ -101,7 +101,7 @@ export function createDatabase(firestore) {
 
     /** Replaces the SDK's connection now, where it would wait up to 90 s. Subscriptions resume by themselves. */
     reconnect() {
-      return send(() =>
+      return runDatabaseRequest(() =>
         runReconnect(async () => {
           await disableNetwork(firestore)
           await enableNetwork(firestore)
@@ -109,14 +109,14 @@ export function createDatabase(firestore) {
       )
     },
 
-    setDocument: (path, data) => send(() => setDoc(doc(firestore, path), data)),
-    updateDocument: (path, data) => send(() => updateDoc(doc(firestore, path), data)),
-    deleteDocument: (path) => send(() => deleteDoc(doc(firestore, path))),
+    setDocument: (path, data) => runDatabaseRequest(() => setDoc(doc(firestore, path), data)),
+    updateDocument: (path, data) => runDatabaseRequest(() => updateDoc(doc(firestore, path), data)),
+    deleteDocument: (path) => runDatabaseRequest(() => deleteDoc(doc(firestore, path))),
 
     updateDocuments(updates) {
       const batch = writeBatch(firestore)
       for (const { path, data } of updates) batch.update(doc(firestore, path), data)
-      return send(() => batch.commit())
+      return runDatabaseRequest(() => batch.commit())
     },
   }
 }

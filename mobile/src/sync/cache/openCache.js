@@ -27,7 +27,7 @@ export async function openCache({ services, userId, signal, maxSizeBytes = MAX_C
   let writeNumber = 0
   let openedEventIds = []
 
-  function schedule(runOperation) {
+  function scheduleOperation(runOperation) {
     return runInOrder(() => (signal.aborted ? undefined : runOperation())).catch((error) => {
       reportError(error)
     })
@@ -76,7 +76,7 @@ export async function openCache({ services, userId, signal, maxSizeBytes = MAX_C
   }
 
   /** Returns whether `entry` fits in place of `previousEntry` after evicting entries that are less useful. */
-  async function makeRoom(entry, previousEntry) {
+  async function evictToFit(entry, previousEntry) {
     const excessBytes = totalBytes + entry.sizeBytes - (previousEntry?.sizeBytes ?? 0) - maxSizeBytes
     if (excessBytes <= 0) return true
 
@@ -91,7 +91,7 @@ export async function openCache({ services, userId, signal, maxSizeBytes = MAX_C
     writeNumber += 1
     const { entry, rows } = encodeValue({ userId, address, writeNumber }, value)
     const previousEntry = entriesByAddress.get(formatAddress(address))
-    if (!(await makeRoom(entry, previousEntry)) || signal.aborted) return false
+    if (!(await evictToFit(entry, previousEntry)) || signal.aborted) return false
 
     await keyValueStorage.multiSet(rows)
     indexEntry(entry)
@@ -103,7 +103,7 @@ export async function openCache({ services, userId, signal, maxSizeBytes = MAX_C
   async function write(address, value) {
     const addressText = formatAddress(address)
     pendingValuesByAddress.set(addressText, value)
-    const isStored = await schedule(() => {
+    const isStored = await scheduleOperation(() => {
       if (pendingValuesByAddress.get(addressText) !== value) return true
       pendingValuesByAddress.delete(addressText)
       return writeValue(address, value)
@@ -112,9 +112,9 @@ export async function openCache({ services, userId, signal, maxSizeBytes = MAX_C
   }
 
   /** Returns the value, or undefined if it is absent or unreadable. */
-  const read = (address) => schedule(() => readValue(address))
+  const read = (address) => scheduleOperation(() => readValue(address))
 
-  await schedule(loadIndex)
+  await scheduleOperation(loadIndex)
   openedEventIds = (await read({ name: 'openedEvents' }))?.records ?? []
 
   return {
@@ -123,7 +123,7 @@ export async function openCache({ services, userId, signal, maxSizeBytes = MAX_C
     has: (address) => entriesByAddress.has(formatAddress(address)),
 
     removeWhere(matchesAddress) {
-      return schedule(() =>
+      return scheduleOperation(() =>
         removeEntries([...entriesByAddress.values()].filter(({ address }) => matchesAddress(address))),
       )
     },

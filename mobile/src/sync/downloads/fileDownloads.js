@@ -15,7 +15,7 @@ export async function openFileDownloads(context, maxSizeBytes) {
   // Separate limits keep a screen of thumbnails from delaying a file that the user tapped.
   const limitsByVariant = { original: pLimit(CONCURRENCY_PER_VARIANT), thumbnail: pLimit(CONCURRENCY_PER_VARIANT) }
 
-  async function download(storageKey, { signal, onProgress }) {
+  async function downloadFile(storageKey, { signal, onProgress }) {
     const path = getDownloadPath(userId, storageKey)
     const url = await mediaStore.getUrl(storageKey)
     await limitsByVariant[parseStorageKey(storageKey).variant](async () => {
@@ -31,10 +31,10 @@ export async function openFileDownloads(context, maxSizeBytes) {
     const runningTransfer = transfersByKey.get(storageKey)
     if (runningTransfer && !runningTransfer.isAborted()) return runningTransfer
 
-    const transfer = startTransfer((options) => download(storageKey, options))
-    const forgetTransfer = () => transfersByKey.get(storageKey) === transfer && transfersByKey.delete(storageKey)
+    const transfer = startTransfer((options) => downloadFile(storageKey, options))
+    const removeTransfer = () => transfersByKey.get(storageKey) === transfer && transfersByKey.delete(storageKey)
     transfersByKey.set(storageKey, transfer)
-    transfer.promise.then(forgetTransfer, forgetTransfer)
+    transfer.promise.then(removeTransfer, removeTransfer)
     return transfer
   }
 

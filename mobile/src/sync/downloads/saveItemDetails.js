@@ -4,7 +4,7 @@ import { selectCurrentMember, selectReadStatus, selectRecords, selectStoredItem 
 import { removeDeletedFiles } from '../reads/removeUnreadableData.js'
 import { getResultQuery, ITEM_SECTIONS, toResult } from '../reads/resultDefinitions.js'
 
-const GONE_REASONS = ['no_access', 'not_found']
+const INACCESSIBLE_REASONS = ['no_access', 'not_found']
 
 function selectReadableItem(state, { eventId, itemId }) {
   const assignedItem = selectRecords(state, 'assignedItems', eventId).find((item) => item.id === itemId)
@@ -47,7 +47,7 @@ export async function saveItemDetails(context, ids) {
   try {
     sections = await Promise.all(ITEM_SECTIONS.map((name) => fetchResult(context, { name, ...ids })))
   } catch (error) {
-    if (GONE_REASONS.includes(error.reason)) return []
+    if (INACCESSIBLE_REASONS.includes(error.reason)) return []
     throw error
   }
   if (signal.aborted || !selectReadableItem(store.getState(), ids)) return []
@@ -73,6 +73,6 @@ export async function saveFile({ fileDownloads }, file, { signal, onProgress }) 
     await fileDownloads.getFileUri({ storageKey: file.storageKey }, { signal, onProgress })
     if (file.thumbnailKey) await fileDownloads.getFileUri({ storageKey: file.thumbnailKey }, { signal })
   } catch (error) {
-    if (!GONE_REASONS.includes(error.reason)) throw error
+    if (!INACCESSIBLE_REASONS.includes(error.reason)) throw error
   }
 }

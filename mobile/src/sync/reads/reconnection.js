@@ -35,11 +35,11 @@ function reconnectOnNetworkChange(context) {
 
 function reconnectOnForeground(context) {
   const { appState, clock } = context.services
-  let leftAtMs = null
+  let backgroundedAtMs = null
 
   return appState.subscribe((isActive) => {
-    const backgroundMs = leftAtMs === null ? 0 : clock.getNowMs() - leftAtMs
-    leftAtMs = isActive ? null : clock.getNowMs()
+    const backgroundMs = backgroundedAtMs === null ? 0 : clock.getNowMs() - backgroundedAtMs
+    backgroundedAtMs = isActive ? null : clock.getNowMs()
     if (!isActive) return
     if (backgroundMs > MAX_BACKGROUND_MS) reconnect(context)
     else retryReads(context)

@@ -13,8 +13,8 @@ export function watchStore(store, selectValue, startEffect) {
     current = null
   }
 
-  function update() {
-    // Effects dispatch, which calls `update` again. The loop picks those changes up.
+  function updateEffect() {
+    // Effects dispatch, which calls `updateEffect` again. The loop picks those changes up.
     if (isSuspended) return
     isSuspended = true
     try {
@@ -28,8 +28,8 @@ export function watchStore(store, selectValue, startEffect) {
     }
   }
 
-  update()
-  const unsubscribe = store.subscribe(update)
+  updateEffect()
+  const unsubscribe = store.subscribe(updateEffect)
   return () => {
     isSuspended = true
     unsubscribe()
