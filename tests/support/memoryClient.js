@@ -19,8 +19,9 @@ function createWriters(backend) {
     },
     removeMembership: () => backend.deleteDocument(`memberships/${EVENT_ID}_${USER.id}`),
 
-    /** The item's title is its id. */
-    setItem: (id, fields) => backend.setDocument(`items/${id}`, buildItem({ title: id, eventId: EVENT_ID, ...fields })),
+    /** The item's title is its id. The backend sets `updatedAt` to its own time. */
+    setItem: (id, fields) =>
+      backend.setDocument(`items/${id}`, buildItem({ title: id, eventId: EVENT_ID, updatedAt: null, ...fields })),
 
     /** Returns the file's storage key. */
     setFile(itemId, fileId, sizeBytes = 10) {
