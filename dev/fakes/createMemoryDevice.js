@@ -16,6 +16,7 @@ export function createMemoryDevice() {
   const fileStorage = createMemoryFileStorage()
   const permissions = createMemoryPermissions()
   const reportedErrors = []
+  let nativeAppearance = 'system'
 
   return {
     keyValueStorage: createMemoryKeyValueStorage(),
@@ -30,6 +31,10 @@ export function createMemoryDevice() {
     push: createMemoryPush(),
     clock: createMemoryClock(),
     createId: () => randomUUID(),
+    setNativeAppearance(appearance) {
+      nativeAppearance = appearance
+    },
+    getNativeAppearance: () => nativeAppearance,
     reportError(error) {
       reportedErrors.push(error)
     },

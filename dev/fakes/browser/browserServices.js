@@ -9,6 +9,10 @@ export const browserServices = {
   network: browserNetwork,
   DateTimeDialog: BrowserDateTimeDialog,
 
+  setNativeAppearance(appearance) {
+    document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance
+  },
+
   dialogs: {
     confirm: async ({ title, message }) => window.confirm(message ? `${title}\n\n${message}` : title),
   },

@@ -9,10 +9,10 @@ import { ThemeContext } from './ThemeContext.js'
 const APPEARANCE_KEY = 'appearance'
 
 export default function ThemeProvider({ children }) {
-  const { keyValueStorage, reportError } = useServices()
-  const systemScheme = useColorScheme()
+  const { keyValueStorage, reportError, setNativeAppearance } = useServices()
+  const systemColorScheme = useColorScheme()
   const [appearance, setAppearance] = useState(null)
-  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark'
+  const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark'
 
   useEffect(() => {
     keyValueStorage
@@ -23,6 +23,10 @@ export default function ThemeProvider({ children }) {
         setAppearance('system')
       })
   }, [keyValueStorage, reportError])
+
+  useEffect(() => {
+    if (appearance !== null) setNativeAppearance(appearance)
+  }, [appearance, setNativeAppearance])
 
   const theme = useMemo(() => {
     function saveAppearance(nextAppearance) {

@@ -9,6 +9,7 @@ import { imageProcessor } from './imageProcessor.js'
 import { mediaPicker } from './mediaPicker.js'
 import { network } from './network.js'
 import { permissions } from './permissions.js'
+import { setNativeAppearance } from './setNativeAppearance.js'
 import { sharing } from './sharing.js'
 
 export const deviceServices = {
@@ -22,6 +23,7 @@ export const deviceServices = {
   DateTimeDialog,
   network,
   appState,
+  setNativeAppearance,
   clock: { getNowMs: () => Date.now() },
   createId: randomUUID,
   /** Receives the errors that no screen shows, and writes them to the system log. */

@@ -1,9 +1,11 @@
-// Tests the small adapters: network, app state and dialogs.
+// Tests the small adapters: network, app state, appearance and dialogs.
+import { waitFor } from '@testing-library/react-native'
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network'
-import { Alert, AppState } from 'react-native'
+import { Alert, Appearance, AppState } from 'react-native'
 import { appState } from './appState.js'
 import { dialogs } from './dialogs.js'
 import { network } from './network.js'
+import { setNativeAppearance } from './setNativeAppearance.js'
 
 jest.mock('expo-network')
 
@@ -37,6 +39,7 @@ describe('network', () => {
     ['Wi-Fi', WIFI, { isOnline: true, isWifi: true }],
     ['Wi-Fi that fails the system probe', { ...WIFI, isInternetReachable: false }, { isOnline: true, isWifi: true }],
     ['cellular', { ...WIFI, type: 'CELLULAR' }, { isOnline: true, isWifi: false }],
+    ['an unlisted transport', { type: 'UNKNOWN', isConnected: false }, { isOnline: true, isWifi: false }],
     ['airplane mode', NO_CONNECTION, { isOnline: false, isWifi: false }],
   ])('getState describes %s', async (description, nativeState, expectedState) => {
     getNetworkStateAsync.mockResolvedValue(nativeState)
@@ -49,6 +52,28 @@ describe('network', () => {
 
     expect(states.map((state) => state.isOnline)).toEqual([true, false, true])
   })
+
+  test('subscribe reports, on foreground, a connection that returned without an event', async () => {
+    const states = collectEvents(network, addNetworkStateListener, [NO_CONNECTION])
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall
+    getNetworkStateAsync.mockResolvedValue(WIFI)
+
+    emitAppState('background')
+    emitAppState('active')
+
+    await waitFor(() => expect(states.map((state) => state.isOnline)).toEqual([false, true]))
+  })
+})
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('setNativeAppearance(%s) sets the colour scheme to %s', (appearance, expectedColorScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockReturnValue()
+
+  setNativeAppearance(appearance)
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedColorScheme)
 })
 
 describe('appState', () => {
