@@ -16,7 +16,7 @@ import AppText from './AppText.jsx'
 import Banner from './Banner.jsx'
 import Button from './Button.jsx'
 import Card from './Card.jsx'
-import KeptText from './KeptText.jsx'
+import UnsentText from './UnsentText.jsx'
 
 /** `isOnItemScreen` leaves out the item's title and the link to it. */
 export default function FailedActionCard({ action, isOnItemScreen = false }) {
@@ -31,7 +31,7 @@ export default function FailedActionCard({ action, isOnItemScreen = false }) {
   const storedItem = useSelector((state) => selectStoredItem(state, eventId, itemId))
 
   const { text } = describeAction(action)
-  const { message, tone, explanation, remedy } = describeFailure(action, { storedItem, timeZone, nowMs })
+  const { message, tone, explanation, recoveryAction } = describeFailure(action, { storedItem, timeZone, nowMs })
   const hasItemLink = Boolean(itemId) && !isOnItemScreen
   const openItem = () => navigation.navigate('ItemDetail', { eventId, itemId })
 
@@ -43,7 +43,7 @@ export default function FailedActionCard({ action, isOnItemScreen = false }) {
   return (
     <Card style={styles.card}>
       <ActionSummary action={action} tone={tone} {...(hasItemLink && { subtitle: itemTitle, onPress: openItem })} />
-      {text && <KeptText text={text} />}
+      {text && <UnsentText text={text} />}
       <Banner
         isAlert={isOnItemScreen}
         tone={tone}
@@ -63,10 +63,10 @@ export default function FailedActionCard({ action, isOnItemScreen = false }) {
           onPress={() => runTask(() => discardAction(action))}
           style={styles.button}
         />
-        {remedy === 'retry' && (
+        {recoveryAction === 'retry' && (
           <Button isCompact label="Retry" onPress={() => runTask(() => queue.retryAction(id))} style={styles.button} />
         )}
-        {remedy === 'addPhotoToFiles' && (
+        {recoveryAction === 'addPhotoToFiles' && (
           <Button
             isCompact
             label="Add photo to Files"

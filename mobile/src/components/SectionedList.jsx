@@ -6,8 +6,8 @@ import { formColumn, spacing } from '../constants/theme.js'
 import { useBottomPadding } from '../hooks/useBottomPadding.js'
 import SectionHeading from './SectionHeading.jsx'
 
-// With position keeping on, a record added at the top would land above the visible area.
-const NO_POSITION_KEEPING = { disabled: true }
+// With maintainVisibleContentPosition on, a record added at the top would land above the visible area.
+const MAINTAIN_POSITION_DISABLED = { disabled: true }
 
 function getSectionRows({ key, title, records }) {
   const recordRows = records.map((record) => ({ key: `${key}/${record.id}`, type: key, record }))
@@ -40,7 +40,7 @@ export default function SectionedList({ sections, renderRecord, ...listProps }) 
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      maintainVisibleContentPosition={NO_POSITION_KEEPING}
+      maintainVisibleContentPosition={MAINTAIN_POSITION_DISABLED}
       contentContainerStyle={{ paddingBottom }}
       {...listProps}
     />

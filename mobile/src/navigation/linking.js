@@ -2,6 +2,7 @@
 import { getStateFromPath, StackActions } from '@react-navigation/native'
 import { idSchema } from '@rigday/domain'
 import * as v from 'valibot'
+import { ITEM_SECTIONS } from '../sync/reads/resultDefinitions.js'
 import { getBackStack } from './backStack.js'
 
 const PATHS_BY_SCREEN = {
@@ -17,7 +18,7 @@ const paramsSchema = v.optional(
   v.object({
     eventId: v.optional(idSchema),
     itemId: v.optional(idSchema),
-    tab: v.optional(v.picklist(['vendorServices', 'checklist', 'files', 'comments', 'activity'])),
+    tab: v.optional(v.picklist(ITEM_SECTIONS)),
   }),
 )
 

@@ -91,7 +91,7 @@ describe('the camera', () => {
     expect(screen.getByTestId('camera')).toBeOnTheScreen()
   })
 
-  test('gives way to the library when its permission is denied', async () => {
+  test('offers the library when its permission is denied', async () => {
     const { device } = await renderCompleteItem({ cameraPermission: DENIED })
     device.mediaPicker.setNextPick(createPhotoPick(device))
     expect(await screen.findByText('Camera access is off')).toBeOnTheScreen()

@@ -1,30 +1,30 @@
 // The card of an upcoming or past event.
 import { StyleSheet, View } from 'react-native'
-import { useSelector } from 'react-redux'
 import AppText from '../../components/AppText.jsx'
 import Card from '../../components/Card.jsx'
 import Label from '../../components/Label.jsx'
 import { maxFontScales, radii, spacing } from '../../constants/theme.js'
 import { useLargeText } from '../../hooks/useLargeText.js'
 import { useStyles } from '../../hooks/useStyles.js'
-import { selectOpenItemCount } from '../../store/optimisticSelectors.js'
 import { formatDatesAndVenue } from '../../utils/eventSections.js'
 import { getDayParts, getEventDays } from '../../utils/eventTime.js'
+import { useOpenItemCount } from './useOpenItemCount.js'
 
 const DATE_TILE_SIZE = 52
 
 export default function EventCard({ event, nowMs, isPast, onPress }) {
   const styles = useStyles(createStyles)
   const isTextLarge = useLargeText()
-  const openItemCount = useSelector((state) => selectOpenItemCount(state, event.id))
+  const openItemCount = useOpenItemCount(event.id)
 
   const { month, day } = getDayParts(getEventDays(event).firstDayIndex)
   const datesAndVenue = formatDatesAndVenue(event, nowMs)
-  // The open items of a past event are not tracked, so it has no count to show.
-  const statusText = isPast ? 'Ended' : `${openItemCount} open`
+  const openItemsText = openItemCount === null ? null : `${openItemCount} open`
+  const statusText = isPast ? 'Ended' : openItemsText
+  const label = [event.name, datesAndVenue, statusText].filter(Boolean).join(', ')
 
   return (
-    <Card accessibilityLabel={`${event.name}, ${datesAndVenue}, ${statusText}`} onPress={onPress} style={styles.card}>
+    <Card accessibilityLabel={label} onPress={onPress} style={styles.card}>
       <View style={styles.dateTile}>
         <AppText variant="label" maxFontSizeMultiplier={maxFontScales.fixedBar}>
           {month.toUpperCase()}
@@ -40,9 +40,9 @@ export default function EventCard({ event, nowMs, isPast, onPress }) {
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
           {datesAndVenue}
         </AppText>
-        {isTextLarge && <Label text={statusText} style={styles.stackedLabel} />}
+        {statusText && isTextLarge && <Label text={statusText} style={styles.stackedLabel} />}
       </View>
-      {!isTextLarge && <Label text={statusText} />}
+      {statusText && !isTextLarge && <Label text={statusText} />}
     </Card>
   )
 }

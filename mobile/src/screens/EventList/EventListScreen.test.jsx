@@ -64,6 +64,15 @@ test('updates the open item count when an item is assigned', async () => {
   expect(screen.getByText('2 open items for you')).toBeOnTheScreen()
 })
 
+test('shows no open item count while the user’s items are not loaded', async () => {
+  await renderApp({
+    documents: buildProducerEvent('Gala', 11),
+    beforeLaunch: ({ backend }) => void backend.failReads('items'),
+  })
+
+  expect(getEventLabels()).toEqual([expect.stringMatching(/Open the board$/), 'Gala, Mar 20 · Foundry'])
+})
+
 test('mounts only the first cards of 50 events', async () => {
   const eventDocuments = Array.from({ length: 49 }, (_, index) => buildProducerEvent(`Show-${index}`, index + 5))
 

@@ -25,7 +25,9 @@ export default function EventSections() {
         title="You have not been added to any event yet."
         message="An event appears here as soon as your organizer adds you."
       >
-        {pushPrompt.isVisible && <Button label="Notify me when I’m added" icon="bell" onPress={pushPrompt.accept} />}
+        {pushPrompt.isVisible && (
+          <Button label="Notify me when I’m added" icon="bell" onPress={pushPrompt.acceptPrompt} />
+        )}
       </EmptyView>
     )
   }
@@ -40,7 +42,7 @@ export default function EventSections() {
 
   function renderRecord(event, sectionKey) {
     if (sectionKey === 'pushPrompt')
-      return <PushPromptCard onAccept={pushPrompt.accept} onDismiss={pushPrompt.dismiss} />
+      return <PushPromptCard onAccept={pushPrompt.acceptPrompt} onDismiss={pushPrompt.dismissPrompt} />
 
     const openBoard = () => navigation.navigate('Board', { eventId: event.id })
     if (sectionKey === 'ongoing') return <OngoingEventCard event={event} nowMs={nowMs} onPress={openBoard} />

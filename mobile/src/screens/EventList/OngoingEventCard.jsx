@@ -7,20 +7,24 @@ import Icon from '../../components/Icon.jsx'
 import ProgressBar from '../../components/ProgressBar.jsx'
 import TrussGradient from '../../components/TrussGradient.jsx'
 import { brandColors, maxFontScales, radii, spacing } from '../../constants/theme.js'
-import { selectOpenItemCount } from '../../store/optimisticSelectors.js'
 import { selectEventProgress } from '../../store/storedSelectors.js'
 import { formatCurrentDay, formatDatesAndVenue } from '../../utils/eventSections.js'
 import { formatCount } from '../../utils/text.js'
+import { useOpenItemCount } from './useOpenItemCount.js'
+
+function formatOpenItems(openItemCount) {
+  if (openItemCount === null) return 'Open the board'
+  return openItemCount > 0 ? `${formatCount(openItemCount, 'open item')} for you` : 'No open items for you'
+}
 
 export default function OngoingEventCard({ event, nowMs, onPress }) {
   const progress = useSelector((state) => selectEventProgress(state, event.id))
-  const openItemCount = useSelector((state) => selectOpenItemCount(state, event.id))
+  const openItemCount = useOpenItemCount(event.id)
 
   const currentDay = formatCurrentDay(event, nowMs)
   const datesAndVenue = formatDatesAndVenue(event, nowMs)
   const progressText = progress?.totalCount > 0 && `${progress.doneCount} of ${progress.totalCount} done`
-  const openItemsText =
-    openItemCount > 0 ? `${formatCount(openItemCount, 'open item')} for you` : 'No open items for you'
+  const openItemsText = formatOpenItems(openItemCount)
   const label = [event.name, currentDay, datesAndVenue, progressText, openItemsText].filter(Boolean).join(', ')
 
   return (

@@ -14,16 +14,16 @@ export function usePushPrompt() {
     keyValueStorage.getItem(storageKey).then((storedValue) => setIsDismissed(storedValue !== null), reportError)
   }, [keyValueStorage, reportError, storageKey])
 
-  function dismiss() {
+  function dismissPrompt() {
     setIsDismissed(true)
     keyValueStorage.setItem(storageKey, 'true').catch(reportError)
   }
 
   // Android reports 'undetermined' again after a first refusal, so accepting also dismisses.
-  function accept() {
-    dismiss()
+  function acceptPrompt() {
+    dismissPrompt()
     return requestPermission()
   }
 
-  return { isVisible: permission === 'undetermined' && !isDismissed, accept, dismiss }
+  return { isVisible: permission === 'undetermined' && !isDismissed, acceptPrompt, dismissPrompt }
 }

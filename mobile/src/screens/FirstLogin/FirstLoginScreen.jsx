@@ -5,7 +5,6 @@ import PasswordField from '../../components/PasswordField.jsx'
 import Screen from '../../components/Screen.jsx'
 import { useClient } from '../../context/ServicesContext.js'
 import { useCredentialsForm } from '../../hooks/useCredentialsForm.js'
-import { useKeyboardVisible } from '../../hooks/useKeyboardVisible.js'
 import { getErrorMessage } from '../../utils/errorMessages.js'
 import PasswordRuleList from './PasswordRuleList.jsx'
 import { createPasswordSchema } from './passwordRules.js'
@@ -18,7 +17,6 @@ const CURRENT_PASSWORD_ERRORS = {
 
 export default function FirstLoginScreen() {
   const client = useClient()
-  const isKeyboardVisible = useKeyboardVisible()
   const [needsCurrentPassword, setNeedsCurrentPassword] = useState(false)
 
   async function changePassword({ newPassword, currentPassword }, { setError }) {
@@ -41,7 +39,7 @@ export default function FirstLoginScreen() {
   return (
     <Screen>
       <CredentialsForm
-        header={!isKeyboardVisible && <WelcomeHeader />}
+        header={<WelcomeHeader />}
         errorMessage={errorMessage}
         submitLabel="Save and continue"
         isSubmitting={isSubmitting}

@@ -87,7 +87,7 @@ test('marks the fields for the password manager', async () => {
   expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'current-password')
 })
 
-test('gives the brand header’s room to the form while the keyboard is open', async () => {
+test('hides the brand header while the keyboard is open', async () => {
   const [showEvent, hideEvent] =
     Platform.OS === 'ios' ? ['keyboardWillShow', 'keyboardWillHide'] : ['keyboardDidShow', 'keyboardDidHide']
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } })

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import ActionSummary from '../../components/ActionSummary.jsx'
 import Card from '../../components/Card.jsx'
-import KeptText from '../../components/KeptText.jsx'
+import UnsentText from '../../components/UnsentText.jsx'
 import OptionSheet from '../../components/OptionSheet.jsx'
 import ProgressBar from '../../components/ProgressBar.jsx'
 import { spacing } from '../../constants/theme.js'
@@ -38,7 +38,7 @@ export default function PendingActionCard({ action }) {
         onPress={() => setIsMenuOpen(true)}
       />
       {isUploading && <ProgressBar fraction={uploadProgress} label="Upload" />}
-      {text && <KeptText text={text} />}
+      {text && <UnsentText text={text} />}
       {isMenuOpen && <OptionSheet title="Waiting to send" options={options} onClose={() => setIsMenuOpen(false)} />}
     </Card>
   )

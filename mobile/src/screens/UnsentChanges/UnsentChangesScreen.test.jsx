@@ -18,9 +18,9 @@ const BLOCKED_CONFLICT = {
   },
 }
 
-async function enqueueCompletion({ attachments, queue }, device) {
+async function enqueueCompletion({ attachments, queue }, device, itemId = TARGET.itemId) {
   const file = await attachments.stagePhoto(createPhotoPick(device))
-  await queue.enqueueAction({ ...TARGET, kind: 'completeItem', payload: { note: NOTE, file } })
+  await queue.enqueueAction({ ...TARGET, itemId, kind: 'completeItem', payload: { note: NOTE, file } })
 }
 
 function enqueueStatusChange({ queue }) {
@@ -60,6 +60,27 @@ test('discards a pending action from its menu, without a question when it holds 
 
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen()
   expect(device.dialogs.requests).toEqual([])
+})
+
+test('names the photo and the other changes that discarding a quick item deletes', async () => {
+  const payload = {
+    title: 'Extra chairs',
+    locationId: 'hall-a',
+    startsAt: null,
+    endsAt: null,
+    assigneeIds: [],
+    tags: [],
+  }
+  const { device } = await renderFailedAction(async (session, previousDevice) => {
+    await session.queue.enqueueAction({ ...TARGET, itemId: 'chairs', kind: 'createQuickItem', payload })
+    await enqueueCompletion(session, previousDevice, 'chairs')
+  }, 'unknown_location')
+
+  await pressControl('Discard')
+
+  expect(device.dialogs.requests).toMatchObject([
+    { title: 'Discard your photo and text?', message: expect.stringContaining('also discards 1 other change') },
+  ])
 })
 
 describe('after a conflict', () => {
