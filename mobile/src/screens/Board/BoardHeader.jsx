@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux'
 import AppText from '../../components/AppText.jsx'
 import NotificationBell from '../../components/NotificationBell.jsx'
 import ScreenHeader from '../../components/ScreenHeader.jsx'
+import { OFFLINE_MESSAGE } from '../../constants/connection.js'
 import { maxFontScales, radii } from '../../constants/theme.js'
 import { useAnnouncement } from '../../hooks/useAnnouncement.js'
 import { useLargeText } from '../../hooks/useLargeText.js'
@@ -17,7 +18,7 @@ const NO_BREAK_SPACE = '\u00A0'
 const CONNECTION_APPEARANCE = {
   connecting: { label: 'Connecting', tone: 'neutral' },
   live: { label: 'Live', tone: 'accent' },
-  offline: { label: 'Offline – showing saved data', tone: 'warning' },
+  offline: { label: OFFLINE_MESSAGE, tone: 'warning' },
 }
 
 /** The indicator describes the data on screen, so it shows only when `isLoaded`. `children` are further actions. */

@@ -32,8 +32,8 @@ export function useBoardQuery(eventId, member) {
   const grouping = settings.grouping ?? 'status'
 
   const query = useMemo(
-    () => ({ searchText, filters, grouping, locations, timeZone, nowMs }),
-    [searchText, filters, grouping, locations, timeZone, nowMs],
+    () => ({ searchText, filters, grouping, locations, members, timeZone, nowMs }),
+    [searchText, filters, grouping, locations, members, timeZone, nowMs],
   )
 
   function changeSearchInput(text) {

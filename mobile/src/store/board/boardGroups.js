@@ -35,7 +35,7 @@ function groupByLocation(items, { locations }) {
 
 const GROUP_FUNCTIONS = { status: groupByStatus, location: groupByLocation, schedule: groupBySchedule }
 
-/** Returns the items that match `query`: `{ searchText, filters, locations, timeZone, nowMs }`. */
+/** Returns the items that match `query`: `{ searchText, filters, locations, members, timeZone, nowMs }`. */
 export function getMatchingItems(items, query) {
   return searchItems(filterItems(items, query.filters, query), query.searchText)
 }

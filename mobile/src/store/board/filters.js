@@ -59,10 +59,14 @@ function createLocationPredicate(locationIds, locations) {
   return (item) => selectedIds.has(knownIds.has(item.locationId) ? item.locationId : NO_LOCATION.id)
 }
 
-function createAssigneePredicate(assigneeIds) {
+/** An item whose assignees have all left the event is unassigned. */
+function createAssigneePredicate(assigneeIds, members) {
   const selectedIds = new Set(assigneeIds)
-  const isSelected = (id) => selectedIds.has(id)
-  return (item) => (item.assigneeIds.length === 0 ? isSelected(UNASSIGNED_ID) : item.assigneeIds.some(isSelected))
+  const memberIds = new Set(members.map((member) => member.userId))
+  const includesUnassigned = selectedIds.has(UNASSIGNED_ID)
+  return (item) =>
+    item.assigneeIds.some((id) => selectedIds.has(id)) ||
+    (includesUnassigned && !item.assigneeIds.some((id) => memberIds.has(id)))
 }
 
 function createTagPredicate(tags) {
@@ -84,12 +88,12 @@ function createDayRangePredicate({ firstDayIndex, lastDayIndex }, timeZone) {
   }
 }
 
-export function filterItems(items, filters, { locations, timeZone, nowMs }) {
+export function filterItems(items, filters, { locations, members, timeZone, nowMs }) {
   const predicates = [
     filters.statuses.length > 0 && createStatusPredicate(filters.statuses),
     filters.flags.length > 0 && createFlagPredicate(filters.flags, nowMs),
     filters.locationIds.length > 0 && createLocationPredicate(filters.locationIds, locations),
-    filters.assigneeIds.length > 0 && createAssigneePredicate(filters.assigneeIds),
+    filters.assigneeIds.length > 0 && createAssigneePredicate(filters.assigneeIds, members),
     filters.tags.length > 0 && createTagPredicate(filters.tags),
     hasDayRange(filters) && createDayRangePredicate(filters, timeZone),
   ].filter(Boolean)

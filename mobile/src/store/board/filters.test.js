@@ -11,14 +11,19 @@ import {
 } from './filters.js'
 
 const NOW_MS = Date.parse('2027-03-09T10:42-06:00')
-const CONTEXT = { locations: [{ id: 'hall-a' }, { id: 'hall-b' }], timeZone: 'America/Chicago', nowMs: NOW_MS }
+const CONTEXT = {
+  locations: [{ id: 'hall-a' }, { id: 'hall-b' }],
+  members: [{ userId: 'maya' }, { userId: 'theo' }],
+  timeZone: 'America/Chicago',
+  nowMs: NOW_MS,
+}
 
 describe('filterItems', () => {
   const items = [
     buildItem({ title: 'Truss', locationId: 'hall-a', assigneeIds: ['maya', 'theo'], tags: ['rigging', 'stage'] }),
     buildItem({ title: 'Wall', status: 'blocked', locationId: 'hall-b', tags: ['stage'], needsAttention: true }),
     buildItem({ title: 'Chairs', assigneeIds: ['theo'], startsAt: NOW_MS - 600_000, tags: ['__proto__'] }),
-    buildItem({ title: 'Wash', status: 'done', locationId: 'deleted-location', assigneeIds: ['june'] }),
+    buildItem({ title: 'Wash', status: 'done', locationId: 'deleted-location', assigneeIds: ['removed-member'] }),
   ]
 
   test.each([
@@ -27,8 +32,8 @@ describe('filterItems', () => {
     [{ locationIds: ['hall-b'] }, ['Wall']],
     [{ locationIds: [NO_LOCATION.id] }, ['Chairs', 'Wash']],
     [{ assigneeIds: ['maya'] }, ['Truss']],
-    [{ assigneeIds: [UNASSIGNED_ID] }, ['Wall']],
-    [{ assigneeIds: ['theo', UNASSIGNED_ID] }, ['Truss', 'Wall', 'Chairs']],
+    [{ assigneeIds: [UNASSIGNED_ID] }, ['Wall', 'Wash']],
+    [{ assigneeIds: ['maya', UNASSIGNED_ID] }, ['Truss', 'Wall', 'Wash']],
     [{ tags: ['stage'] }, ['Truss', 'Wall']],
     [{ tags: ['__proto__'] }, ['Chairs']],
     [{ flags: ['late'] }, ['Chairs']],
@@ -78,16 +83,14 @@ describe('the day range, in Chicago in March 2027', () => {
 })
 
 describe('resolveFilters', () => {
-  const event = { locations: CONTEXT.locations, members: [{ userId: 'maya' }] }
-
   test.each([
     ['returns empty filters when none were saved', undefined, {}],
     ['drops a deleted location', { locationIds: ['hall-a', 'hall-z'] }, { locationIds: ['hall-a'] }],
-    ['drops a removed member', { assigneeIds: ['theo', 'maya'] }, { assigneeIds: ['maya'] }],
+    ['drops a removed member', { assigneeIds: ['removed-member', 'maya'] }, { assigneeIds: ['maya'] }],
     ['keeps No location', { locationIds: [NO_LOCATION.id] }, { locationIds: [NO_LOCATION.id] }],
     ['keeps Unassigned', { assigneeIds: [UNASSIGNED_ID] }, { assigneeIds: [UNASSIGNED_ID] }],
   ])('%s', (_description, savedFilters, expectedFilters) => {
-    expect(resolveFilters(savedFilters, event)).toEqual({ ...EMPTY_FILTERS, ...expectedFilters })
+    expect(resolveFilters(savedFilters, CONTEXT)).toEqual({ ...EMPTY_FILTERS, ...expectedFilters })
   })
 })
 

@@ -10,7 +10,6 @@ import TextLink from '../../../components/TextLink.jsx'
 import { getMatchingItems } from '../../../store/board/boardGroups.js'
 import { EMPTY_FILTERS, NO_LOCATION, resolveFilters } from '../../../store/board/filters.js'
 import { selectItems } from '../../../store/optimisticSelectors.js'
-import { selectMembers } from '../../../store/storedSelectors.js'
 import { formatCount } from '../../../utils/text.js'
 import { useBoard } from '../BoardContext.js'
 import AssigneeFilter from './AssigneeFilter.jsx'
@@ -20,14 +19,10 @@ import { FLAG_OPTIONS, STATUS_OPTIONS } from './filterOptions.js'
 export default function FiltersSheet({ query, onApply, onClose }) {
   const { eventId } = useBoard()
   const items = useSelector((state) => selectItems(state, eventId))
-  const members = useSelector((state) => selectMembers(state, eventId))
   const [draftFilters, setDraftFilters] = useState(query.filters)
 
   const { locations } = query
-  const filters = useMemo(
-    () => resolveFilters(draftFilters, { locations, members }),
-    [draftFilters, locations, members],
-  )
+  const filters = useMemo(() => resolveFilters(draftFilters, query), [draftFilters, query])
   const matchCount = useMemo(() => getMatchingItems(items, { ...query, filters }).length, [items, query, filters])
   const locationOptions = [...locations, NO_LOCATION].map(({ id, name }) => ({ value: id, label: name }))
   const hasTags = filters.tags.length > 0 || items.some((item) => item.tags.length > 0)
