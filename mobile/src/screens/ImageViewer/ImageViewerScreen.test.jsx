@@ -35,6 +35,19 @@ test('the zoom buttons stay within the zoom range', async () => {
   expect(zoomTo.mock.calls.map(([zoomLevel]) => zoomLevel)).toEqual([1, 2])
 })
 
+test('the completion card opens the original of its thumbnail', async () => {
+  const completionThumbnailKey = storageKey.replace('original', 'thumbnail')
+  const { device } = await renderItemDetail({
+    item: { status: 'done', completedBy: 'organizer', completionPhotoFileId: 'plan', completionThumbnailKey },
+  })
+
+  await pressControl('Open the completion photo')
+  await pressControl('Open in another app')
+
+  // The memory backend serves each key's own text as its content.
+  expect(Buffer.from(device.fileStorage.readBytes(device.sharing.openedFiles[0].uri)).toString()).toBe(storageKey)
+})
+
 test('hands the picture to another app', async () => {
   const { device } = await renderFiles()
   await openPicture('Plan.png')

@@ -11,7 +11,7 @@ import CommentsTab from './comments/CommentsTab.jsx'
 import FilesTab from './files/FilesTab.jsx'
 import VendorServicesTab from './vendorServices/VendorServicesTab.jsx'
 
-const TABS = {
+const TABS_BY_SECTION = {
   vendorServices: { label: 'Services', Content: VendorServicesTab },
   checklist: { label: 'Checklist', Content: ChecklistTab },
   files: { label: 'Files', Content: FilesTab },
@@ -23,7 +23,7 @@ export default function ItemTabs() {
   const styles = useStyles(createStyles)
   const navigation = useNavigation()
   const selectedTab = useRoute().params.tab ?? 'checklist'
-  const { Content } = TABS[selectedTab]
+  const { Content } = TABS_BY_SECTION[selectedTab]
 
   function renderTabButton([tab, { label }]) {
     const isSelected = tab === selectedTab
@@ -61,7 +61,7 @@ export default function ItemTabs() {
           style={formColumn}
           contentContainerStyle={styles.tabs}
         >
-          {Object.entries(TABS).map(renderTabButton)}
+          {Object.entries(TABS_BY_SECTION).map(renderTabButton)}
         </ScrollView>
       </View>
       <View style={styles.content}>

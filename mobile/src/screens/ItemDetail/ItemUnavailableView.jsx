@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import Button from '../../components/Button.jsx'
 import Card from '../../components/Card.jsx'
-import KeptText from '../../components/KeptText.jsx'
 import LoadStateView from '../../components/LoadStateView.jsx'
 import ScreenHeader from '../../components/ScreenHeader.jsx'
 import SectionHeading from '../../components/SectionHeading.jsx'
+import UnsentText from '../../components/UnsentText.jsx'
 import { spacing } from '../../constants/theme.js'
 import { selectDraft } from '../../store/draftsSlice.js'
 import { selectCurrentMember } from '../../store/storedSelectors.js'
@@ -29,7 +29,7 @@ export default function ItemUnavailableView({ eventId, itemId, loadState }) {
         {isPermanent && commentDraft && (
           <Card style={styles.draft}>
             <SectionHeading title="Your unsent comment" />
-            <KeptText text={commentDraft.text} />
+            <UnsentText text={commentDraft.text} />
           </Card>
         )}
         {isPermanent && <Button {...exitButtonProps} />}

@@ -162,12 +162,13 @@ test('another member has no menu on the comment', async () => {
   expect(screen.queryByRole('button', { name: /^Options for/ })).toBeNull()
 })
 
-test('"Show earlier" is offered until the first comment is loaded', async () => {
+test('a long thread opens at its newest comment and offers "Show earlier" until all are loaded', async () => {
   const comments = Array.from({ length: 60 }, (_, index) => [
     `comments/c${index}`,
     { ...OWN_COMMENT, body: `Note ${index}`, createdAt: NOW_MS + index },
   ])
   await renderComments({ records: Object.fromEntries(comments) })
+  expect(await screen.findByText('Note 59')).toBeOnTheScreen()
 
   await pressControl('Show earlier')
 

@@ -1,6 +1,6 @@
 // Who completed the item and when, with their photo and note.
 import { useSelector } from 'react-redux'
-import { getStorageKey } from '@rigday/domain'
+import { getStorageKey, parseStorageKey } from '@rigday/domain'
 import AppText from '../../../components/AppText.jsx'
 import { useNow } from '../../../hooks/useNow.js'
 import { selectMembersById } from '../../../store/storedSelectors.js'
@@ -14,13 +14,10 @@ import TextPreview from './TextPreview.jsx'
 function getCompletionPhoto(item) {
   if (!item.completionPhotoFileId) return null
 
-  const storageKey = getStorageKey({
-    eventId: item.eventId,
-    itemId: item.id,
-    uploaderId: item.completedBy,
-    fileId: item.completionPhotoFileId,
-    variant: 'original',
-  })
+  // A completion made on the web can use a photo that someone else uploaded, which only the thumbnail's key reveals.
+  const uploaderId = parseStorageKey(item.completionThumbnailKey ?? '')?.uploaderId ?? item.completedBy
+  const fileId = item.completionPhotoFileId
+  const storageKey = getStorageKey({ eventId: item.eventId, itemId: item.id, uploaderId, fileId, variant: 'original' })
   return { name: 'Completion photo.jpg', mimeType: 'image/jpeg', storageKey, thumbnailKey: item.completionThumbnailKey }
 }
 

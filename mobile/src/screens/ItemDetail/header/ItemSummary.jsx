@@ -1,11 +1,11 @@
 // The full header's content. Long text is shortened here and shown in full by ItemDetailsSheet.
 import { StyleSheet, View } from 'react-native'
 import AppText from '../../../components/AppText.jsx'
-import Banner from '../../../components/Banner.jsx'
 import { spacing } from '../../../constants/theme.js'
 import { useItemContext } from '../ItemContext.js'
 import ItemDetailsSheet from '../sheets/ItemDetailsSheet.jsx'
 import AssigneeRow from './AssigneeRow.jsx'
+import BlockedReason from './BlockedReason.jsx'
 import CompletionCard from './CompletionCard.jsx'
 import ItemLabels from './ItemLabels.jsx'
 import LocationAndTime from './LocationAndTime.jsx'
@@ -25,7 +25,7 @@ export default function ItemSummary() {
           {item.title}
         </AppText>
         {item.status === 'blocked' && item.blockedReason ? (
-          <Banner tone="error" icon="slash" message={item.blockedReason} />
+          <BlockedReason text={item.blockedReason} onMorePress={openDetails} />
         ) : null}
         {item.description ? <TextPreview text={item.description} color="textMuted" onMorePress={openDetails} /> : null}
         <LocationAndTime />

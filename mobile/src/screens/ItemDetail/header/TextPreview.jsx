@@ -15,8 +15,8 @@ export default function TextPreview({ text, onMorePress, ...textProps }) {
       <AppText {...textProps} numberOfLines={PREVIEW_LINE_COUNT}>
         {text}
       </AppText>
-      <AppText variant="captionStrong" tone="accent">
-        Read more
+      <AppText variant="captionStrong" tone={textProps.tone ?? 'accent'}>
+        Read more ›
       </AppText>
     </PressableScale>
   )

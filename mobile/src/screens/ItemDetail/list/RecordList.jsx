@@ -49,7 +49,6 @@ export default function RecordList({ section, rows, renderRow, emptyView, ...lis
   // FlashList computes its scroll offsets wrongly when it has a sibling above it, so it gets a parent of its own.
   return (
     <View style={styles.frame}>
-      {' '}
       <FlashList
         data={rows}
         keyExtractor={(row) => row.id}

@@ -1,7 +1,7 @@
 // The scrolling of a list whose newest record is last.
 import { useRef } from 'react'
 
-const POSITION_KEEPING = { autoscrollToBottomThreshold: 0.2 }
+const MAINTAIN_POSITION_OPTIONS = { autoscrollToBottomThreshold: 0.2 }
 
 /** Returns RecordList props that open the list at its end and follow new records while it is there. */
 export function useTimelineList() {
@@ -9,7 +9,7 @@ export function useTimelineList() {
   const scrollToNewest = () => listRef.current?.scrollToEnd({ animated: false })
 
   return {
-    listProps: { ref: listRef, maintainVisibleContentPosition: POSITION_KEEPING, onLoad: scrollToNewest },
+    listProps: { ref: listRef, maintainVisibleContentPosition: MAINTAIN_POSITION_OPTIONS, onLoad: scrollToNewest },
     scrollToNewest,
   }
 }

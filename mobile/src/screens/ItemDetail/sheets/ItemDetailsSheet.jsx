@@ -20,6 +20,7 @@ export default function ItemDetailsSheet({ onClose }) {
   const { item } = useItemContext()
   const { assignees } = useItemFacts()
   const textSections = [
+    { title: 'Waiting for', text: item.status === 'blocked' && item.blockedReason },
     { title: 'Completion note', text: item.completionNote },
     { title: 'Description', text: item.description },
   ].filter((section) => section.text)
