@@ -39,6 +39,14 @@ test('changePassword sets the password and clears mustChangePassword', async () 
   expect(phone.select(selectSessionStatus)).toBe('signedIn')
 })
 
+test('changePassword refuses the temporary password as the new one', async () => {
+  await phone.client.signIn(user.email, user.password)
+
+  await expect(phone.client.changePassword({ newPassword: user.password })).rejects.toMatchObject({
+    reason: 'password_unchanged',
+  })
+})
+
 test('the session of a disabled account expires at the next start', async () => {
   await phone.client.signIn(user.email, user.password)
   await auth.updateUser(user.id, { disabled: true })

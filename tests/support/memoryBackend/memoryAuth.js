@@ -30,6 +30,7 @@ export function createMemoryAuth(server) {
     signOut: async () => setCurrentAccount(null),
     async changePassword({ newPassword, currentPassword }) {
       server.assertReachable()
+      if (newPassword === currentAccount.password) throw new AppError('password_unchanged', 'newPassword is in use')
       if (currentPassword) findAccount(currentAccount.email, currentPassword)
       else if (needsRecentLogin) throw new AppError('recent_login_required', 'currentPassword is required')
       currentAccount.password = newPassword

@@ -28,6 +28,21 @@ const toAppError = createErrorMapper({
   'auth/timeout': 'network',
 })
 
+function reauthenticate(user, password) {
+  return reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password))
+}
+
+/** The app keeps no password, so only the server can compare them. */
+async function isCurrentPassword(user, password) {
+  try {
+    await reauthenticate(user, password)
+    return true
+  } catch (error) {
+    if (toAppError(error).reason === 'invalid_credentials') return false
+    throw error
+  }
+}
+
 export function createAuthClient(auth) {
   function runAsUser(sendRequest) {
     return runRequest(async () => {
@@ -48,9 +63,10 @@ export function createAuthClient(auth) {
 
     changePassword({ newPassword, currentPassword }) {
       return runAsUser(async (user) => {
-        if (currentPassword) {
-          await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, currentPassword))
+        if (await isCurrentPassword(user, newPassword)) {
+          throw new AppError('password_unchanged', 'newPassword equals the current password')
         }
+        if (currentPassword) await reauthenticate(user, currentPassword)
         await updatePassword(user, newPassword)
       })
     },

@@ -58,6 +58,16 @@ test('a section that was never saved is unavailable offline', async () => {
   expect(getSectionState('checklist').loadState).toBe('unavailable')
 })
 
+test('a denied read makes the client read its memberships', async () => {
+  await app.openItem('truss')
+  const readCount = app.backend.reads.length
+
+  app.backend.failReads('locations')
+  await advanceTime()
+
+  expect(app.backend.reads.slice(readCount)).toMatchObject([{ query: { collectionPath: 'memberships' } }])
+})
+
 test('refresh restarts a failed section', async () => {
   const endFailure = app.backend.failReads('items/truss/checklist')
   await app.openItem('truss')

@@ -1,5 +1,6 @@
 // Reports the status of one read to the store, and restarts the read after a failure.
 import { readClosed, readStatusChanged } from '../../store/readStatusesSlice.js'
+import { flushSubscriptions } from './flushSubscriptions.js'
 
 // The SDK reports no error for a lost or hanging connection, so silence for this long counts as offline.
 const OFFLINE_AFTER_MS = 5000
@@ -12,7 +13,9 @@ export function reportUnexpectedError(services, error) {
   if (!EXPECTED_REASONS.includes(error.reason)) services.reportError(error)
 }
 
-export function createReadMonitor({ store, services, emitter }, { name, id }, restartRead) {
+export function createReadMonitor(context, { name, id }, restartRead) {
+  const { store, services, emitter } = context
+  const reportError = (error) => reportUnexpectedError(services, error)
   let status = null
   let offlineTimer = null
   let retryTimer = null
@@ -63,7 +66,9 @@ export function createReadMonitor({ store, services, emitter }, { name, id }, re
     markWaiting,
 
     markFailed(error) {
-      reportUnexpectedError(services, error)
+      reportError(error)
+      // A denial can arrive without the snapshot of the membership or assignment that explains it.
+      if (error.reason === 'no_access') flushSubscriptions(context).catch(reportError)
       cancelRetry()
       retryTimer = setTimeout(restart, Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS))
       failureCount += 1

@@ -6,7 +6,7 @@ import {
   selectItemSource,
   selectStoredItem,
 } from '../../store/storedSelectors.js'
-import { QUERIES } from '../queries.js'
+import { flushSubscriptions } from './flushSubscriptions.js'
 import { openItems } from './openBoard.js'
 import { openSections } from './openItem.js'
 import { combineStops, watchStore } from './watchStore.js'
@@ -26,9 +26,8 @@ function selectItemConnection(state, { eventId, itemId }, sections) {
  * is gone. Rejects with `network` when the server cannot be reached.
  */
 export async function refreshItem(context, ids, sections) {
-  const { store, services, resources, userId } = context
-  // All reads share one ordered stream, so this reply proves that open subscriptions are not lagging.
-  await services.database.getPage({ ...QUERIES.memberships({ userId }), limit: 1 })
+  const { store, resources } = context
+  await flushSubscriptions(context)
 
   let release
   const connection = await new Promise((resolve) => {
