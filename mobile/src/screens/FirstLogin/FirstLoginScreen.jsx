@@ -5,15 +5,9 @@ import PasswordField from '../../components/PasswordField.jsx'
 import Screen from '../../components/Screen.jsx'
 import { useClient } from '../../context/ServicesContext.js'
 import { useCredentialsForm } from '../../hooks/useCredentialsForm.js'
-import { getErrorMessage } from '../../utils/errorMessages.js'
 import PasswordRuleList from './PasswordRuleList.jsx'
-import { createPasswordSchema } from './passwordRules.js'
+import { createPasswordSchema, FIELD_ERRORS_BY_REASON } from './passwordRules.js'
 import WelcomeHeader from './WelcomeHeader.jsx'
-
-const CURRENT_PASSWORD_ERRORS = {
-  recent_login_required: getErrorMessage({ reason: 'recent_login_required' }),
-  invalid_credentials: 'That is not your current password.',
-}
 
 export default function FirstLoginScreen() {
   const client = useClient()
@@ -23,10 +17,10 @@ export default function FirstLoginScreen() {
     try {
       await client.changePassword(needsCurrentPassword ? { newPassword, currentPassword } : { newPassword })
     } catch (error) {
-      const message = CURRENT_PASSWORD_ERRORS[error.reason]
-      if (!message) throw error
-      setNeedsCurrentPassword(true)
-      setError('currentPassword', { message })
+      const { field, message } = FIELD_ERRORS_BY_REASON[error.reason] ?? {}
+      if (!field) throw error
+      if (field === 'currentPassword') setNeedsCurrentPassword(true)
+      setError(field, { message })
     }
   }
 

@@ -34,6 +34,7 @@ test('changes the password, clears the flag and opens Event List', async () => {
 test.each([
   ['seven77', 'seven77', 'Use at least 8 characters.'],
   [NEW_PASSWORD, 'another-password', 'Type the same password again.'],
+  [TEST_PASSWORD, TEST_PASSWORD, 'Choose a password other than your current one.'],
 ])('refuses "%s" repeated as "%s" beside the field', async (newPassword, repeatedPassword, expectedMessage) => {
   await renderFirstLogin()
 

@@ -19,6 +19,7 @@ export default function NotificationCard({ notification, time, onPress }) {
   const styles = useStyles(createStyles)
   const { type, attentionReason, title, text, context, read: isRead } = notification
   const tile = attentionReason === 'blocked' ? BLOCKED_TILE : (TILES_BY_TYPE[type] ?? UNKNOWN_TYPE_TILE)
+  const nonBreakingTime = time.replaceAll(' ', '\u00a0')
   const label = [!isRead && 'Unread', title, text, context, time].filter(Boolean).join(', ')
 
   return (
@@ -32,7 +33,7 @@ export default function NotificationCard({ notification, time, onPress }) {
           {text}
         </AppText>
         <AppText variant="caption" color="textMuted" style={styles.context}>
-          {context ? `${context} · ${time}` : time}
+          {context ? `${context} · ${nonBreakingTime}` : nonBreakingTime}
         </AppText>
       </View>
       {!isRead && <View style={styles.unreadDot} />}
