@@ -14,6 +14,8 @@ const SHUTDOWN_TIMEOUT_MS = 4000
 const DEFAULT_ENVIRONMENT = {
   NO_UPDATE_NOTIFIER: '1',
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+  // Discovers the functions through a file, which is faster than the default temporary HTTP server.
+  FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   // Without the optimizing compiler and the concurrent collector, a short run costs the Firestore emulator half the CPU.
   JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
 }
