@@ -6,7 +6,7 @@ import { captureScreenshots, expect, test } from '../support/browser/fixtures.js
 import { chooseStatus, createEventWithCrew, pressButton } from '../support/browser/itemSteps.js'
 import { createLongestBoard } from '../support/browser/longestBoard.js'
 import { stallRequests } from '../support/browser/stallRequests.js'
-import { createTestItem, firestore, removeTestMember, updateTestItem } from '../support/fixtures.js'
+import { createTestItem, firestore, removeTestMember, setTestMember, updateTestItem } from '../support/fixtures.js'
 
 test('the empty Board, then no access', async ({ openDevice }) => {
   const { event, producer } = await createEventWithCrew()
@@ -31,6 +31,46 @@ test('a Board that is loading, then not saved', async ({ openDevice }) => {
   await page.context().setOffline(true)
   await expect(page.getByText('Not saved on this phone')).toBeVisible()
   await captureScreenshots(page, 'board-not-saved')
+})
+
+test('a Board of which only the user’s own items are saved', async ({ openDevice }) => {
+  const { event, lead } = await createEventWithCrew()
+  await createTestItem(event, { title: 'Fly downstage truss to trim', assigneeIds: [lead.id] })
+  const page = await openDevice(lead)
+  await expect(page.getByText('1 open item for you')).toBeVisible()
+
+  await page.context().setOffline(true)
+  await openCard(page, event.name)
+
+  await expect(page.getByText('Only some items are saved on this phone')).toBeVisible()
+  await captureScreenshots(page, 'board-partly-saved')
+})
+
+test('Save for offline while it prepares, then after it fails', async ({ openDevice }) => {
+  const { event, lead } = await createEventWithCrew()
+  await createTestItem(event, { title: 'Fly downstage truss to trim' })
+  const page = await openDevice(lead)
+  await openBoard(page, event.name)
+
+  await stallRequests(page, PORTS.firestore)
+  await pressButton(page, 'Save for offline')
+  await captureScreenshots(page, 'board-save-offline-preparing')
+
+  await page.context().setOffline(true)
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 45_000 })
+  await captureScreenshots(page, 'board-save-offline-failed')
+})
+
+test('Quick Item after its producer becomes a crew lead', async ({ openDevice }) => {
+  const { event, producer } = await createEventWithCrew()
+  const page = await openDevice(producer)
+  await openBoard(page, event.name)
+  await pressButton(page, 'Add quick item')
+
+  await setTestMember(event, producer, 'crew_lead')
+
+  await expect(page.getByText('Only producers add quick items')).toBeVisible()
+  await captureScreenshots(page, 'quick-item-not-permitted')
 })
 
 test('a Board that the server refuses to read', async ({ openDevice }) => {
