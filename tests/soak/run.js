@@ -2,13 +2,12 @@
 import { parseArgs } from 'node:util'
 import { parseInput } from '@rigday/domain'
 import * as v from 'valibot'
+import { runWithoutTriggers } from '../../dev/seed/runWithoutTriggers.js'
 import { runScenario } from './runScenario.js'
 import { sampleScenario } from './sampleScenario.js'
 
 // The emulator resends a listener's whole result on each change, so many small events run faster than a large one.
 const ACTIONS_PER_SCENARIO = 250
-// While one scenario waits for a reconnect or a pause, the others keep the emulator busy.
-const WORKER_COUNT = 4
 const FAULT_NAMES = ['lost', 'duplicated', 'diverged']
 
 const integerSchema = v.pipe(v.string(), v.digits(), v.transform(Number), v.safeInteger())
@@ -27,35 +26,29 @@ function formatCounts(values) {
     .join(' ')
 }
 
+/** One at a time: the emulator's cost per commit grows with its listeners, so concurrent scenarios are slower. */
 async function runScenarios(steps) {
-  const remainingSteps = [...steps]
-  const scenarioCount = Math.ceil(steps.length / ACTIONS_PER_SCENARIO)
   const results = []
-
-  async function runWorker() {
-    while (remainingSteps.length > 0) {
-      const result = await runScenario(remainingSteps.splice(0, ACTIONS_PER_SCENARIO))
-      results.push(result)
-      console.log(`Finished scenario ${results.length} of ${scenarioCount}`)
-      for (const name of [...FAULT_NAMES, 'reportedErrors']) {
-        for (const finding of result[name]) console.log(`${name}:`, finding)
-      }
+  for (let startIndex = 0; startIndex < steps.length; startIndex += ACTIONS_PER_SCENARIO) {
+    const result = await runScenario(steps.slice(startIndex, startIndex + ACTIONS_PER_SCENARIO))
+    results.push(result)
+    console.log(`${startIndex + result.actions.length} actions after ${Math.round(process.uptime())} s`)
+    for (const name of [...FAULT_NAMES, 'reportedErrors']) {
+      for (const finding of result[name]) console.log(`${name}:`, finding)
     }
   }
-
-  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker))
   return results
 }
 
 const { actions: actionCount, seed } = readOptions()
 console.log(`Running ${actionCount} actions with seed ${seed}`)
-const results = await runScenarios(sampleScenario({ seed, actionCount }))
+// No trigger writes anything that the oracle reads. The short run in the integration suite keeps them.
+const results = await runWithoutTriggers(() => runScenarios(sampleScenario({ seed, actionCount })))
 
 const collectValues = (name) => results.flatMap((result) => result[name])
 const actions = collectValues('actions')
 console.log(`Kinds: ${formatCounts(actions.map(({ kind }) => kind))}`)
 console.log(`Outcomes: ${formatCounts(actions.map(({ failureReason }) => failureReason ?? 'sent'))}`)
-console.log(`Duration: ${Math.round(process.uptime())} s`)
 console.log(['actions', ...FAULT_NAMES].map((name) => `${name}=${collectValues(name).length}`).join(' '))
 const hasFindings = [...FAULT_NAMES, 'reportedErrors'].some((name) => collectValues(name).length > 0)
 // The SDK's timeouts of interrupted requests would keep the process alive for another minute.

@@ -7,7 +7,13 @@ import { checkConvergence } from './checkConvergence.js'
 import { checkServer } from './checkServer.js'
 import { chooseOption } from './chooseOption.js'
 import { createLedger } from './createLedger.js'
-import { discardFailedAction, DISTURBANCES, openAnyItem, skipRetryDelays, takeFailedActions } from './disturbances.js'
+import {
+  discardFailedAction,
+  PHONE_OPERATIONS,
+  openAnyItem,
+  skipRetryDelays,
+  takeFailedActions,
+} from './phoneOperations.js'
 import { readServerState } from './readServerState.js'
 import { createActionInput } from './userActions.js'
 
@@ -19,8 +25,9 @@ const DRAIN_TIMEOUT_MS = 60_000
 async function createScenarioData(roles, modifyServices) {
   const members = await Promise.all(roles.map(async (role) => ({ role, user: await createTestUser() })))
   const userIds = members.map(({ user }) => user.id)
+  const vendorIds = userIds.filter((userId, index) => roles[index] === 'vendor')
   const event = await createTestEvent({ members })
-  const createItem = () => createTestItem(event, { assigneeIds: userIds, checklist: ['First', 'Second', 'Third'] })
+  const createItem = () => createTestItem(event, { assigneeIds: vendorIds, checklist: ['First', 'Second', 'Third'] })
   const [item] = await Promise.all(Array.from({ length: ITEM_COUNT }, createItem))
 
   const phones = await Promise.all(members.map(({ user }) => openPhone(user, { modifyServices })))
@@ -38,7 +45,7 @@ async function ensureOpenItem(context) {
 
 async function runStep({ eventId, userIds, phones, ledger }, step) {
   const context = { phone: chooseOption(phones, step.phoneIndex), eventId, ledger, choice: step.choice }
-  await DISTURBANCES[step.disturbance].run(context)
+  await PHONE_OPERATIONS[step.operation].run(context)
   if (!(await ensureOpenItem(context))) {
     // A vendor can be left without items; the first phone is a producer's.
     context.phone = phones[0]

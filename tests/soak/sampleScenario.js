@@ -1,6 +1,6 @@
 // Generates the steps of a scenario from a seed. Their outcome also depends on network timing.
 import * as fc from 'fast-check'
-import { DISTURBANCES } from './disturbances.js'
+import { PHONE_OPERATIONS } from './phoneOperations.js'
 import { USER_ACTIONS } from './userActions.js'
 
 function chooseByWeight(definitionsByName) {
@@ -8,10 +8,10 @@ function chooseByWeight(definitionsByName) {
   return fc.oneof(...entries.map(([name, { weight }]) => ({ arbitrary: fc.constant(name), weight })))
 }
 
-// A step is one disturbance and then one action. `phoneIndex` and `choice` are reduced modulo the number of options.
+// A step is one phone operation and then one action. `phoneIndex` and `choice` are reduced modulo the number of options.
 const stepArbitrary = fc.record({
   phoneIndex: fc.nat(),
-  disturbance: chooseByWeight(DISTURBANCES),
+  operation: chooseByWeight(PHONE_OPERATIONS),
   kinds: fc.array(chooseByWeight(USER_ACTIONS), { minLength: 4, maxLength: 4 }),
   choice: fc.nat(),
 })

@@ -5,7 +5,7 @@ import { updateTestItem } from '../../support/fixtures.js'
 import { waitUntil } from '../../support/waitUntil.js'
 import { deliverRequest, dropRequest } from '../../support/writePath/openPhone.js'
 import { readObjectText } from '../../support/writePath/readObjectText.js'
-import { createCrew } from './crew.js'
+import { createEventClients } from './createEventClients.js'
 
 async function queueWorkOffline({ phone, entryId }) {
   phone.setOnline(false)
@@ -22,57 +22,59 @@ async function blockItemOnWeb({ phone, item }) {
 }
 
 test('a start, a tick and a completion made offline apply in order with no conflict', async () => {
-  const crew = await createCrew()
-  await queueWorkOffline(crew)
+  const fixture = await createEventClients()
+  await queueWorkOffline(fixture)
 
-  crew.phone.setOnline(true)
-  await crew.phone.waitUntilSent()
+  fixture.phone.setOnline(true)
+  await fixture.phone.waitUntilSent()
 
-  expect(await crew.readItem()).toMatchObject({ status: 'done', checklistDoneCount: 1, completionNote: 'At trim' })
-  const versionsByType = Object.fromEntries((await crew.readUserActivity()).map(({ type, version }) => [type, version]))
+  expect(await fixture.readItem()).toMatchObject({ status: 'done', checklistDoneCount: 1, completionNote: 'At trim' })
+  const versionsByType = Object.fromEntries(
+    (await fixture.readUserActivity()).map(({ type, version }) => [type, version]),
+  )
   expect(versionsByType).toStrictEqual({ status_changed: 2, checklist: undefined, completed: 3 })
 })
 
 test("a teammate's change shows as a conflict that names them, and one Retry applies everything", async () => {
-  const crew = await createCrew()
-  await queueWorkOffline(crew)
-  const teammatePhone = await crew.openTeammatePhone()
+  const fixture = await createEventClients()
+  await queueWorkOffline(fixture)
+  const teammatePhone = await fixture.openTeammatePhone()
   await teammatePhone.enqueue({ kind: 'setNeedsAttention', payload: { needsAttention: true } })
   await teammatePhone.waitUntilSent()
 
-  crew.phone.setOnline(true)
-  const failedAction = await crew.phone.waitForFailure()
+  fixture.phone.setOnline(true)
+  const failedAction = await fixture.phone.waitForFailure()
   expect(failedAction.failure).toMatchObject({
     reason: 'version_conflict',
     details: { change: { type: 'attention_changed', actorName: 'Maya' } },
   })
   await waitUntil(() =>
-    expect(crew.phone.getItem()).toMatchObject({ status: 'todo', needsAttention: true, version: 2 }),
+    expect(fixture.phone.getItem()).toMatchObject({ status: 'todo', needsAttention: true, version: 2 }),
   )
 
-  await crew.phone.getSession().queue.retryAction(failedAction.id)
-  await crew.phone.waitUntilSent()
-  expect(await crew.readItem()).toMatchObject({ status: 'done', checklistDoneCount: 1, version: 4 })
+  await fixture.phone.getSession().queue.retryAction(failedAction.id)
+  await fixture.phone.waitUntilSent()
+  expect(await fixture.readItem()).toMatchObject({ status: 'done', checklistDoneCount: 1, version: 4 })
 })
 
 test('Retry works when the teammate made the same status change', async () => {
-  const crew = await createCrew()
-  await queueWorkOffline(crew)
-  await updateTestItem(crew.item, { status: 'in_progress' })
-  crew.phone.setOnline(true)
+  const fixture = await createEventClients()
+  await queueWorkOffline(fixture)
+  await updateTestItem(fixture.item, { status: 'in_progress' })
+  fixture.phone.setOnline(true)
 
-  await crew.phone.getSession().queue.retryAction((await crew.phone.waitForFailure()).id)
+  await fixture.phone.getSession().queue.retryAction((await fixture.phone.waitForFailure()).id)
 
-  await crew.phone.waitUntilSent()
-  expect((await crew.readItem()).status).toBe('done')
+  await fixture.phone.waitUntilSent()
+  expect((await fixture.readItem()).status).toBe('done')
 })
 
 test("Retry after a network failure does not overwrite a teammate's change", async () => {
-  const crew = await createCrew()
+  const fixture = await createEventClients()
   const { phone } = crew
   phone.interceptRequest = dropRequest
   const action = await phone.enqueue(changeStatus('in_progress'))
-  await blockItemOnWeb(crew)
+  await blockItemOnWeb(fixture)
   // Each foreground skips one retry delay.
   await waitUntil(async () => {
     const [{ failure }] = await phone.readStoredActions()
@@ -84,23 +86,23 @@ test("Retry after a network failure does not overwrite a teammate's change", asy
   await phone.getSession().queue.retryAction(action.id)
 
   expect((await phone.waitForFailure()).failure.reason).toBe('version_conflict')
-  expect((await crew.readItem()).status).toBe('blocked')
+  expect((await fixture.readItem()).status).toBe('blocked')
 })
 
 test("Discard of an earlier action does not let the next one overwrite a teammate's change", async () => {
-  const crew = await createCrew()
+  const fixture = await createEventClients()
   const { phone } = crew
-  await queueWorkOffline(crew)
-  await blockItemOnWeb(crew)
+  await queueWorkOffline(fixture)
+  await blockItemOnWeb(fixture)
 
   await phone.getSession().queue.discardAction((await phone.waitForFailure()).id)
 
   expect(await phone.waitForFailure()).toMatchObject({ kind: 'completeItem', failure: { reason: 'version_conflict' } })
-  expect((await crew.readItem()).status).toBe('blocked')
+  expect((await fixture.readItem()).status).toBe('blocked')
 })
 
 test('when two people complete one item, one of them offline, both photos end up in Files', async () => {
-  const { phone, openTeammatePhone, readSection } = await createCrew()
+  const { phone, openTeammatePhone, readSection } = await createEventClients()
   phone.setOnline(false)
   await phone.enqueue(completeItem(await phone.stagePhoto('offline photo')))
   const teammatePhone = await openTeammatePhone()

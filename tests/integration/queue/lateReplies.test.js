@@ -7,7 +7,7 @@ import { selectConfirmedActions } from '../../../mobile/src/store/queueSlice.js'
 import { selectStoredItem } from '../../../mobile/src/store/storedSelectors.js'
 import { deleteTestItem } from '../../support/fixtures.js'
 import { waitUntil } from '../../support/waitUntil.js'
-import { createCrew } from './crew.js'
+import { createEventClients } from './createEventClients.js'
 
 /** Delays the next reply until the returned function is called. */
 function delayNextReply(phone) {
@@ -21,7 +21,7 @@ function delayNextReply(phone) {
 }
 
 test('a snapshot that arrives before the reply never counts a tick twice', async () => {
-  const { phone, item, entryId } = await createCrew()
+  const { phone, item, entryId } = await createEventClients()
   const releaseReply = delayNextReply(phone)
   await phone.enqueue(setEntryDone(entryId))
   const shownCounts = new Set()
@@ -38,7 +38,7 @@ test.each([
   ['a status change', () => changeStatus('in_progress'), 2],
   ['its creation', () => createQuickItem(randomUUID()), 1],
 ])('a late reply to %s never restores a deleted item', async (description, createInput, expectedVersion) => {
-  const phone = await (await createCrew()).openTeammatePhone()
+  const phone = await (await createEventClients()).openTeammatePhone()
   const releaseReply = delayNextReply(phone)
   const { eventId, itemId } = await phone.enqueue(createInput())
   await waitUntil(() => expect(phone.select(selectStoredItem, eventId, itemId)?.version).toBe(expectedVersion))
@@ -52,7 +52,7 @@ test.each([
 })
 
 test('changes confirmed while their item is closed still show after a restart without a network', async () => {
-  const { phone, item, entryId } = await createCrew()
+  const { phone, item, entryId } = await createEventClients()
   phone.setOnline(false)
   await phone.enqueue(setEntryDone(entryId))
   await phone.enqueue(addComment('comment-1'))

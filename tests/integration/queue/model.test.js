@@ -4,7 +4,7 @@ import { runScenario } from '../../soak/runScenario.js'
 import { sampleScenario } from '../../soak/sampleScenario.js'
 
 const SEED = 2027
-const TICK_STEP = { phoneIndex: 0, kinds: ['setChecklistEntryDone'], choice: 0, disturbance: 'none' }
+const TICK_STEP = { phoneIndex: 0, kinds: ['setChecklistEntryDone'], choice: 0, operation: 'none' }
 
 function replaceCall(services, callWith) {
   const { call } = services.functions

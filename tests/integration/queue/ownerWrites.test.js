@@ -2,7 +2,7 @@
 import { commitBatch, createDocument, readRecord, readRecords } from '../../../admin/src/records/documents.js'
 import { selectUnreadCount } from '../../../mobile/src/store/optimisticSelectors.js'
 import { waitUntil } from '../../support/waitUntil.js'
-import { createCrew } from './crew.js'
+import { createEventClients } from './createEventClients.js'
 
 function createMentions({ user, item }, createdAtTimes) {
   const fields = {
@@ -20,7 +20,7 @@ function createMentions({ user, item }, createdAtTimes) {
 }
 
 test('a toggle made offline is written after a restart', async () => {
-  const { phone, user } = await createCrew()
+  const { phone, user } = await createEventClients()
   phone.setOnline(false)
   await phone.getSession().queue.setNotificationPreference('mentions', false)
 
@@ -32,15 +32,15 @@ test('a toggle made offline is written after a restart', async () => {
 })
 
 test('Mark all read includes notifications beyond the loaded page, and none that arrived later', async () => {
-  const crew = await createCrew()
+  const fixture = await createEventClients()
   const { phone, user } = crew
   const seenTimes = Array.from({ length: 35 }, (value, index) => Date.now() - index)
-  await createMentions(crew, seenTimes)
+  await createMentions(fixture, seenTimes)
   await waitUntil(() => expect(phone.select(selectUnreadCount)).toBeGreaterThanOrEqual(seenTimes.length))
   phone.setOnline(false)
   await phone.getSession().queue.markAllNotificationsRead()
   const laterTime = Date.now() + 1
-  await createMentions(crew, [laterTime])
+  await createMentions(fixture, [laterTime])
 
   phone.setOnline(true)
   await phone.waitUntilSent()

@@ -9,7 +9,7 @@ import { updateTestItem } from '../../support/fixtures.js'
 import { waitUntil } from '../../support/waitUntil.js'
 import { dropRequest, deliverRequest } from '../../support/writePath/openPhone.js'
 import { readObjectText } from '../../support/writePath/readObjectText.js'
-import { createCrew } from './crew.js'
+import { createEventClients } from './createEventClients.js'
 
 const PHOTO_CONTENT = 'completion photo'
 
@@ -41,14 +41,14 @@ async function expectOneCompletion({ phone, readItem, readSection, readUserActiv
 
 describe('a photo completion is applied once when the app is killed', () => {
   test('before the user confirms it', async () => {
-    const crew = await createCrew()
+    const fixture = await createEventClients()
     const { phone } = crew
     await phone.getSession().drafts.setDraft('completion', { file: await phone.stagePhoto(PHOTO_CONTENT) })
 
     await phone.restart()
     await phone.enqueue(completeItem(phone.select(selectDraft, 'completion').file))
 
-    await expectOneCompletion(crew)
+    await expectOneCompletion(fixture)
   })
 
   test.each([
@@ -59,7 +59,7 @@ describe('a photo completion is applied once when the app is killed', () => {
     ['after', 'the server commits', 'functions', 'call', 'applyAction'],
     ['before', 'the local photo is deleted', 'fileStorage', 'remove', 'uploads/'],
   ])('%s %s', async (timing, description, serviceName, methodName, argument) => {
-    const crew = await createCrew()
+    const fixture = await createEventClients()
     const { phone } = crew
     const file = await phone.stagePhoto(PHOTO_CONTENT)
     const kill = killDuringCall(phone, { timing, serviceName, methodName, argument })
@@ -69,7 +69,7 @@ describe('a photo completion is applied once when the app is killed', () => {
     expect(await phone.listStagedFileIds()).toEqual([file.id])
     await phone.restart()
 
-    await expectOneCompletion(crew)
+    await expectOneCompletion(fixture)
   })
 })
 
@@ -78,7 +78,7 @@ test.each([-millisecondsInDay, millisecondsInDay])(
   async (offsetMs) => {
     const device = createMemoryDevice()
     device.clock.setOffsetMs(offsetMs)
-    const { phone, item, readItem } = await createCrew({ device })
+    const { phone, item, readItem } = await createEventClients({ device })
     phone.setOnline(false)
     await phone.enqueue(completeItem(await phone.stagePhoto()))
 
@@ -96,7 +96,7 @@ test.each([-millisecondsInDay, millisecondsInDay])(
 )
 
 test('another user on the same phone neither sees nor sends the queue, and its owner sends it later', async () => {
-  const crew = await createCrew()
+  const fixture = await createEventClients()
   const { phone, item, user, teammate } = crew
   phone.interceptRequest = dropRequest
   await phone.enqueue(completeItem(await phone.stagePhoto(PHOTO_CONTENT)))
@@ -110,9 +110,9 @@ test('another user on the same phone neither sees nor sends the queue, and its o
   expect(phone.select(selectDrafts)).toEqual({})
   await phone.enqueue(addComment('comment-1'))
   await waitUntil(() => expect(phone.select(selectUnsentActions)).toEqual([]))
-  expect((await crew.readItem()).status).toBe('todo')
+  expect((await fixture.readItem()).status).toBe('todo')
 
   await phone.client.signOut()
   await phone.client.signIn(user.email, user.password)
-  await expectOneCompletion(crew)
+  await expectOneCompletion(fixture)
 })

@@ -8,7 +8,7 @@ import { selectComments } from '../../../mobile/src/store/optimisticSelectors.js
 import { selectUnsentCounts } from '../../../mobile/src/store/queueSelectors.js'
 import { waitUntil } from '../../support/waitUntil.js'
 import { deliverRequest, dropReply, dropRequest } from '../../support/writePath/openPhone.js'
-import { createCrew } from './crew.js'
+import { createEventClients } from './createEventClients.js'
 
 /** Sockets and `waitUntil` keep running on real time. */
 function installFakeTimeouts() {
@@ -30,7 +30,7 @@ describe('with fake timeouts', () => {
   afterEach(() => jest.useRealTimers())
 
   test('an action backs off, fails on the tenth attempt and is sent by Retry', async () => {
-    const { phone, readItem } = await createCrew()
+    const { phone, readItem } = await createEventClients()
     const attemptTimesMs = []
     phone.interceptRequest = () => {
       attemptTimesMs.push(Date.now())
@@ -53,7 +53,7 @@ describe('with fake timeouts', () => {
   })
 
   test('an hour offline marks nothing as failed', async () => {
-    const { phone, readItem } = await createCrew()
+    const { phone, readItem } = await createEventClients()
     phone.setOnline(false)
 
     installFakeTimeouts()
@@ -68,7 +68,7 @@ describe('with fake timeouts', () => {
   })
 
   test('an upload that never answers times out, and other actions pass it', async () => {
-    const { phone, item, entryId, readItem } = await createCrew()
+    const { phone, item, entryId, readItem } = await createEventClients()
     const removeFault = await setObjectStoreFault({ keyPrefix: `events/${item.eventId}/`, delayMs: millisecondsInHour })
     const upload = jest.spyOn(phone.services.fileStorage, 'upload')
 
@@ -92,7 +92,7 @@ describe('with fake timeouts', () => {
 
 describe('when the server commits and the reply is dropped', () => {
   test('a comment exists once, with one Activity entry and one notification', async () => {
-    const { phone, teammate, readSection, readUserActivity } = await createCrew()
+    const { phone, teammate, readSection, readUserActivity } = await createEventClients()
     // With the item open, its snapshot would confirm the comment and nothing would be sent twice.
     phone.closeItem()
     phone.nextInterceptors.push(dropReply)
@@ -108,7 +108,7 @@ describe('when the server commits and the reply is dropped', () => {
   })
 
   test('the open thread shows the comment once', async () => {
-    const { phone, item } = await createCrew()
+    const { phone, item } = await createEventClients()
     const commentCounts = new Set()
     phone.nextInterceptors.push(dropReply)
 
@@ -120,7 +120,7 @@ describe('when the server commits and the reply is dropped', () => {
   })
 
   test('a status change is applied once and causes no conflict', async () => {
-    const { phone, item, readItem } = await createCrew()
+    const { phone, item, readItem } = await createEventClients()
     phone.nextInterceptors.push(dropReply)
 
     await phone.enqueue(changeStatus('in_progress'))
@@ -135,7 +135,7 @@ test.each([
   ['request', dropRequest],
   ['reply', dropReply],
 ])('a tick whose %s is lost, then an untick, leaves the entry unticked', async (description, interceptRequest) => {
-  const { phone, entryId, readItem, readSection } = await createCrew()
+  const { phone, entryId, readItem, readSection } = await createEventClients()
   phone.nextInterceptors.push(interceptRequest)
 
   await phone.enqueue(setEntryDone(entryId, true))

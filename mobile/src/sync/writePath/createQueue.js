@@ -8,7 +8,7 @@ import {
   selectStoredNotifications,
   selectStoredUnreadNotifications,
 } from '../../store/storedSelectors.js'
-import { combineStops, runWhile } from '../reads/watchStore.js'
+import { combineStops, watchStore } from '../reads/watchStore.js'
 import { createActionRepository } from './createActionRepository.js'
 import {
   convertCompletionToFile,
@@ -59,14 +59,12 @@ export function createQueue(context, attachments) {
       .catch(reportError)
   }
 
-  /** Behind a captive portal the phone reports a network throughout, and only the listeners notice the reconnect. */
-  function watchReconnects() {
-    // runWhile calls the function that an effect returns when its condition ends.
-    const sendWhenEnded = (selectIsOffline) => runWhile(store, selectIsOffline, () => sendImmediately)
-    return combineStops(
-      sendWhenEnded((state) => !selectIsOnline(state)),
-      sendWhenEnded((state) => selectAccountConnection(state) === 'offline'),
-    )
+  function sendOnReconnect(selectIsOffline) {
+    let wasOffline = false
+    return watchStore(store, selectIsOffline, (isOffline) => {
+      if (wasOffline && !isOffline) sendImmediately()
+      wasOffline = isOffline
+    })
   }
 
   async function enqueueAction({ kind, eventId, itemId, payload, baseVersion }) {
@@ -114,7 +112,9 @@ export function createQueue(context, attachments) {
     startSending() {
       return combineStops(
         startScheduler(context, { onReply: confirmAction, onError: recordFailedAttempt }),
-        watchReconnects(),
+        sendOnReconnect((state) => !selectIsOnline(state)),
+        // Behind a captive portal the phone reports a network throughout, and only the listeners notice the reconnect.
+        sendOnReconnect((state) => selectAccountConnection(state) === 'offline'),
         services.appState.subscribe((isActive) => isActive && sendImmediately()),
         watchCreatedRecords(context, confirmAction),
         watchConfirmedActions(context),

@@ -12,7 +12,7 @@ const PROGRESS_STEP_COUNT = 100
 
 export function createTransport({ services, store, installationId }) {
   async function uploadFile({ id: actionId, eventId, itemId, payload }, signal) {
-    function upload(options) {
+    function startUpload(options) {
       options.onProgress(0)
       return services.mediaStore.upload(payload.file, { ...options, eventId, itemId })
     }
@@ -23,7 +23,7 @@ export function createTransport({ services, store, installationId }) {
     }
 
     try {
-      await runTransfer(upload, { signal, onProgress: storeProgress })
+      await runTransfer(startUpload, { signal, onProgress: storeProgress })
     } finally {
       store.dispatch(uploadEnded(actionId))
     }

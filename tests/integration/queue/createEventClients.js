@@ -13,7 +13,7 @@ afterEach(async () => {
 })
 
 /** `phone` belongs to `user`, a crew lead, and has the item open. `teammate` is a producer. */
-export async function createCrew(phoneOptions) {
+export async function createEventClients(phoneOptions) {
   const [user, teammate] = await Promise.all(['Diego', 'Maya'].map((displayName) => createTestUser({ displayName })))
   const members = [
     { user, role: 'crew_lead' },

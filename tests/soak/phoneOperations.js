@@ -1,4 +1,4 @@
-// What can happen to a phone between two actions.
+// The injected faults, navigation and reviews of failures that occur between two actions.
 import assert from 'node:assert/strict'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { selectItems } from '../../mobile/src/store/optimisticSelectors.js'
@@ -67,7 +67,7 @@ function waitForOutcome({ phone }) {
   })
 }
 
-export const DISTURBANCES = {
+export const PHONE_OPERATIONS = {
   none: { weight: 20, run: () => {} },
   waitForOutcome: { weight: 15, run: waitForOutcome },
   pause: { weight: 10, run: ({ choice }) => sleep(choice % MAX_PAUSE_MS) },
