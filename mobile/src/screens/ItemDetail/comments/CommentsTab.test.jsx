@@ -19,9 +19,15 @@ const renderComments = (options) => renderItemDetail({ tab: 'comments', document
 const renderOwnComment = (options) => renderComments({ records: { 'comments/own': OWN_COMMENT }, ...options })
 const getFieldText = () => screen.getByLabelText('Comment').props.value
 
+/** The first comment mounts the list, which updates once more on the next frame. */
+async function pressToSend(buttonName) {
+  await pressControl(buttonName)
+  await applyAndFlush()
+}
+
 async function postComment(text) {
   await enterText('Comment', text)
-  await pressControl('Send comment')
+  await pressToSend('Send comment')
 }
 
 async function chooseCommentOption(label) {
@@ -76,7 +82,7 @@ describe('mentions', () => {
     expect(screen.getByText('Which Diego Ruiz do you mean?')).toBeOnTheScreen()
     expect(getRequests()).toEqual([])
 
-    await pressControl('Mention Diego Ruiz, Crew lead')
+    await pressToSend('Mention Diego Ruiz, Crew lead')
 
     expect(getRequests()).toMatchObject([{ payload: { mentionIds: ['diego', 'theo'] } }])
   })
@@ -104,7 +110,7 @@ describe('mentions', () => {
     await pressControl('Mention Diego Ruiz, Team')
 
     await restartApp()
-    await pressControl('Send comment')
+    await pressToSend('Send comment')
 
     expect(getRequests()).toMatchObject([{ payload: { body: '@Diego Ruiz', mentionIds: ['diego2'] } }])
   })

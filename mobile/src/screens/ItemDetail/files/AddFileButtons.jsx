@@ -46,5 +46,5 @@ export default function AddFileButtons({ onAdded }) {
 const styles = StyleSheet.create({
   frame: { ...formColumn, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.xs },
 })

@@ -54,7 +54,7 @@ export default function FileRow({ file, downloadFraction, onPress, onCancelDownl
         <FilePreview file={file} />
         <View style={[styles.content, !isTextLarge && styles.inline]}>
           <View style={styles.text}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={isTextLarge ? 4 : 2}>
               {file.name}
             </AppText>
             {isDownloading ? (
