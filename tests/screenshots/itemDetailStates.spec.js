@@ -210,7 +210,7 @@ test('Item Detail with the longest content', async ({ openDevice }) => {
   await openItem(page, item)
   await pressButton(page, 'Show item details')
   await captureScreenshots(page, 'item-longest')
-  await page.getByRole('button', { name: 'Read more' }).click()
+  await page.getByRole('button', { name: 'Read more' }).first().click()
   await captureScreenshots(page, 'item-longest-details')
   await pressButton(page, 'Close')
 

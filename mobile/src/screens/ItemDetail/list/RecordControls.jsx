@@ -21,7 +21,7 @@ export default function RecordControls({ record, name, hasOptions, onOptionsPres
 
   if (!action?.failure) return hasOptions && <IconButton {...menuButtonProps} onPress={onOptionsPress} />
 
-  const canRetry = describeFailure(action, {}).remedy === 'retry'
+  const canRetry = describeFailure(action, {}).recoveryAction === 'retry'
   return (
     <View style={styles.controls}>
       {canRetry && (
