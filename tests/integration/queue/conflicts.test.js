@@ -71,7 +71,7 @@ test('Retry works when the teammate made the same status change', async () => {
 
 test("Retry after a network failure does not overwrite a teammate's change", async () => {
   const fixture = await createEventClients()
-  const { phone } = crew
+  const { phone } = fixture
   phone.interceptRequest = dropRequest
   const action = await phone.enqueue(changeStatus('in_progress'))
   await blockItemOnWeb(fixture)
@@ -91,7 +91,7 @@ test("Retry after a network failure does not overwrite a teammate's change", asy
 
 test("Discard of an earlier action does not let the next one overwrite a teammate's change", async () => {
   const fixture = await createEventClients()
-  const { phone } = crew
+  const { phone } = fixture
   await queueWorkOffline(fixture)
   await blockItemOnWeb(fixture)
 

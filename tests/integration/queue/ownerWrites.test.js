@@ -33,7 +33,7 @@ test('a toggle made offline is written after a restart', async () => {
 
 test('Mark all read includes notifications beyond the loaded page, and none that arrived later', async () => {
   const fixture = await createEventClients()
-  const { phone, user } = crew
+  const { phone, user } = fixture
   const seenTimes = Array.from({ length: 35 }, (value, index) => Date.now() - index)
   await createMentions(fixture, seenTimes)
   await waitUntil(() => expect(phone.select(selectUnreadCount)).toBeGreaterThanOrEqual(seenTimes.length))

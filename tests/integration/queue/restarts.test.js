@@ -42,7 +42,7 @@ async function expectOneCompletion({ phone, readItem, readSection, readUserActiv
 describe('a photo completion is applied once when the app is killed', () => {
   test('before the user confirms it', async () => {
     const fixture = await createEventClients()
-    const { phone } = crew
+    const { phone } = fixture
     await phone.getSession().drafts.setDraft('completion', { file: await phone.stagePhoto(PHOTO_CONTENT) })
 
     await phone.restart()
@@ -60,7 +60,7 @@ describe('a photo completion is applied once when the app is killed', () => {
     ['before', 'the local photo is deleted', 'fileStorage', 'remove', 'uploads/'],
   ])('%s %s', async (timing, description, serviceName, methodName, argument) => {
     const fixture = await createEventClients()
-    const { phone } = crew
+    const { phone } = fixture
     const file = await phone.stagePhoto(PHOTO_CONTENT)
     const kill = killDuringCall(phone, { timing, serviceName, methodName, argument })
 
@@ -97,7 +97,7 @@ test.each([-millisecondsInDay, millisecondsInDay])(
 
 test('another user on the same phone neither sees nor sends the queue, and its owner sends it later', async () => {
   const fixture = await createEventClients()
-  const { phone, item, user, teammate } = crew
+  const { phone, item, user, teammate } = fixture
   phone.interceptRequest = dropRequest
   await phone.enqueue(completeItem(await phone.stagePhoto(PHOTO_CONTENT)))
   await phone.getSession().drafts.setDraft('comment', { text: 'Private' })
