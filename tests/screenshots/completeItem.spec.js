@@ -73,3 +73,16 @@ test('Complete Item when the item is done before a photo is taken', async ({ ope
   await expect(page.getByText('Already completed')).toBeVisible()
   await captureScreenshots(page, 'complete-already-done')
 })
+
+test('Complete Item when the camera does not start', async ({ openDevice }) => {
+  const { page } = await openCompleteItem(openDevice)
+  await page.getByRole('button', { name: 'Close' }).click()
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('In use', 'NotReadableError'))
+  })
+
+  await page.getByRole('button', { name: 'Mark complete' }).click()
+
+  await expect(page.getByText('The camera did not start')).toBeVisible()
+  await captureScreenshots(page, 'complete-camera-failed')
+})

@@ -15,6 +15,8 @@ test('Notifications with unread entries, offline and not saved', async ({ openDe
 
   await restartWithoutSavedData(page, 'notifications')
   await page.getByRole('button', { name: /^Notifications/ }).click()
+  await captureScreenshots(page, 'notifications-loading')
+
   await expect(page.getByText('Not saved on this phone')).toBeVisible()
   await captureScreenshots(page, 'notifications-not-saved')
 })

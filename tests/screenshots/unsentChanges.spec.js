@@ -50,6 +50,22 @@ test('Unsent Changes pending, in conflict and empty', async ({ openDevice }) => 
   await captureScreenshots(page, 'unsent-empty')
 })
 
+test('Unsent Changes after the tenth failed attempt', async ({ openDevice }) => {
+  const { page } = await tickEntryOffline(openDevice)
+  await returnToEventList(page)
+  await page.getByRole('button', { name: '1 change waiting to send' }).click()
+
+  await page.route('**/applyAction', (route) => route.abort())
+  await page.clock.install()
+  await page.context().setOffline(false)
+
+  await expect(async () => {
+    await page.clock.fastForward('02:00')
+    expect(await page.getByText('Could not send after 10 tries').count()).toBe(1)
+  }).toPass({ intervals: [200], timeout: 30_000 })
+  await captureScreenshots(page, 'unsent-out-of-attempts')
+})
+
 test('Unsent Changes during an upload', async ({ openDevice }) => {
   const { page } = await tickEntryOffline(openDevice)
   await completeWithPhoto(page)
