@@ -63,7 +63,7 @@ test('a location and the event settings appear', async () => {
 
 test('an event that the user joins appears with its progress, without opening its board', async () => {
   const otherEvent = await createTestEvent()
-  await Promise.all(['done', 'todo', 'blocked'].map((status) => createTestItem(otherEvent, { status })))
+  for (const status of ['done', 'todo', 'blocked']) await createTestItem(otherEvent, { status })
 
   await setTestMember(otherEvent, user, 'crew_lead')
 
