@@ -10,6 +10,10 @@ export function createMemoryPush() {
   let reminder = null
   let coldStartData = null
 
+  async function removeRegistration() {
+    registration = null
+  }
+
   return {
     getPermission: async () => permission,
 
@@ -22,10 +26,8 @@ export function createMemoryPush() {
       if (permission === 'granted') registration = { userId, installationId }
     },
 
-    async unregister() {
-      registration = null
-    },
-
+    unregister: removeRegistration,
+    invalidateToken: removeRegistration,
     onReceive: receiveListeners.subscribe,
 
     onOpen(listener) {

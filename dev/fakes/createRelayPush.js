@@ -67,6 +67,10 @@ export function createRelayPush({ database, dialogs, keyValueStorage }, relayUrl
       await deleteDeviceRegistration(database, owner)
     },
 
+    async invalidateToken() {
+      pollController?.abort()
+    },
+
     async scheduleReminder({ delaySeconds, ...notification }) {
       clearTimeout(reminderTimer)
       reminderTimer = setTimeout(presentNotification, delaySeconds * 1000, notification)

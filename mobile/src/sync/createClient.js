@@ -6,7 +6,9 @@ import { sessionEnded, sessionLoading, sessionStarted } from '../store/sessionSl
 import { clearCache } from './cache/openCache.js'
 import { DOWNLOADS_DIRECTORY } from './downloads/downloadPaths.js'
 import { openSession } from './openSession.js'
+import { invalidateTokenWhileSignedOut } from './pushRegistration.js'
 import { reportUnexpectedError } from './reads/readMonitor.js'
+import { combineStops } from './reads/watchStore.js'
 
 // Firebase can take two minutes to restore its user on a hanging network, so start-up uses this id instead.
 export const USER_ID_KEY = 'session:userId'
@@ -21,7 +23,7 @@ export function createClient(services) {
   let installationId = null
   let session = null
   let sessionController = null
-  let unsubscribeFromNetwork = null
+  let stopSubscriptions = null
   let isStopped = false
 
   async function loadInstallationId() {
@@ -106,10 +108,13 @@ export function createClient(services) {
     getSession: () => session,
 
     async start() {
-      if (unsubscribeFromNetwork) return
+      if (stopSubscriptions) return
       isStopped = false
       const setNetworkState = (networkState) => store.dispatch(networkChanged(networkState))
-      unsubscribeFromNetwork = network.subscribe(setNetworkState)
+      stopSubscriptions = combineStops(
+        network.subscribe(setNetworkState),
+        invalidateTokenWhileSignedOut({ services, store }),
+      )
       await runTransition(async () => {
         await network.getState().then(setNetworkState, reportError)
         await restoreSession()
@@ -119,8 +124,8 @@ export function createClient(services) {
     /** Stops all work and keeps everything that is stored, as if the process had been killed. */
     stop() {
       isStopped = true
-      unsubscribeFromNetwork?.()
-      unsubscribeFromNetwork = null
+      stopSubscriptions?.()
+      stopSubscriptions = null
       sessionController?.abort()
     },
 

@@ -161,6 +161,19 @@ describe('push registration', () => {
     expect(app.device.push.getRegistration()).toBeNull()
   })
 
+  test('ends on reconnect after a sign-out that could not unregister', async () => {
+    await app.signIn()
+    await app.getSession().enablePush()
+    await app.setOnline(false)
+    jest.spyOn(app.services.push, 'unregister').mockRejectedValue(new AppError('network', 'Offline'))
+    await app.client.signOut()
+    expect(app.device.push.getRegistration()).not.toBeNull()
+
+    await app.setOnline(true)
+
+    expect(app.device.push.getRegistration()).toBeNull()
+  })
+
   test('happens on return from granting the permission in Settings', async () => {
     await app.signIn()
 

@@ -1,5 +1,5 @@
-// Registers the phone for pushes once it has the permission and a connection.
-import { selectAccountConnection } from '../store/storedSelectors.js'
+// Registers the phone for pushes once it has the permission and a connection, and stops them after sign-out.
+import { selectAccountConnection, selectIsOnline, selectSessionStatus } from '../store/storedSelectors.js'
 import { reportUnexpectedError } from './reads/readMonitor.js'
 import { combineStops, runWhile } from './reads/watchStore.js'
 
@@ -33,4 +33,17 @@ export function createPushRegistration({ services, store, userId, signal }, inst
       return permission
     },
   }
+}
+
+/**
+ * A sign-out without a connection can neither delete the registration nor, on Android, invalidate its token, so the
+ * previous user's pushes would continue. This repeats the invalidation at launch and on reconnect. Returns the stop
+ * function.
+ */
+export function invalidateTokenWhileSignedOut({ services, store }) {
+  return runWhile(
+    store,
+    (state) => selectSessionStatus(state) === 'signedOut' && selectIsOnline(state),
+    () => services.push.invalidateToken().catch((error) => reportUnexpectedError(services, error)),
+  )
 }

@@ -17,6 +17,10 @@ async function getApnsEnvironment() {
   return (await getIosPushNotificationServiceEnvironmentAsync()) ?? (isDevice ? 'production' : 'development')
 }
 
+function invalidateToken() {
+  return pTimeout(Notifications.unregisterForNotificationsAsync(), TOKEN_TIMEOUT)
+}
+
 export function createTokenRegistrar({ database, reportError }) {
   let currentOwner = null
   let tokenSubscription = null
@@ -35,6 +39,8 @@ export function createTokenRegistrar({ database, reportError }) {
   }
 
   return {
+    invalidateToken,
+
     /** `owner` is `{ userId, installationId }`. Does nothing without the permission, or in Expo Go. */
     async register(owner) {
       currentOwner = owner
@@ -55,7 +61,7 @@ export function createTokenRegistrar({ database, reportError }) {
       tokenSubscription = null
       await Promise.all([
         deleteDeviceRegistration(database, owner),
-        pTimeout(Notifications.unregisterForNotificationsAsync(), TOKEN_TIMEOUT),
+        invalidateToken(),
         Notifications.dismissAllNotificationsAsync(),
       ])
     },
