@@ -9,6 +9,7 @@ import {
   fileInputSchema,
   idSchema,
   mentionIdsSchema,
+  nonNegativeIntegerSchema,
   tagsSchema,
   timestampMsSchema,
   titleSchema,
@@ -16,7 +17,6 @@ import {
 import { LIMITS } from './limits.js'
 import { isVersionedAction } from './versions.js'
 
-const nonNegativeIntegerSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0))
 const commentSchema = v.object({ commentId: idSchema, body: commentBodySchema, mentionIds: mentionIdsSchema })
 
 export const quickItemSchema = v.pipe(

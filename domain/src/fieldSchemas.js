@@ -38,6 +38,7 @@ export const idSchema = v.pipe(
   v.string(),
   v.regex(/^(?!__.*__$)[\w-]{1,128}$/, 'Expected 1 to 128 letters, digits, hyphens or underscores'),
 )
+export const nonNegativeIntegerSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0))
 export const timestampMsSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_TIMESTAMP_MS))
 
 export const titleSchema = requireText('The title', LIMITS.titleLength, 'Enter a title.')

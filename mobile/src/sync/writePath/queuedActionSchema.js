@@ -4,14 +4,17 @@ import {
   fileInputSchema,
   idSchema,
   isVersionedAction,
+  nonNegativeIntegerSchema,
   PREFERENCE_KEY_BY_NOTIFICATION_TYPE,
   timestampMsSchema,
 } from '@rigday/domain'
 import * as v from 'valibot'
 import { isEventAction } from '../../store/queuedActions.js'
 
-const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0))
-const checklistCountsSchema = v.object({ checklistDoneCount: countSchema, checklistTotalCount: countSchema })
+const checklistCountsSchema = v.object({
+  checklistDoneCount: nonNegativeIntegerSchema,
+  checklistTotalCount: nonNegativeIntegerSchema,
+})
 const stagedFileSchema = v.object({
   ...fileInputSchema.entries,
   path: v.string(),
@@ -37,15 +40,15 @@ function createActionSchema([kind, payloadSchema]) {
   return v.object({
     kind: v.literal(kind),
     id: idSchema,
-    sequence: countSchema,
+    sequence: nonNegativeIntegerSchema,
     userId: idSchema,
     eventId: scopeIdSchema,
     itemId: scopeIdSchema,
     payload: payloadSchema,
-    ...(isVersionedAction(kind) && { baseVersion: countSchema }),
+    ...(isVersionedAction(kind) && { baseVersion: nonNegativeIntegerSchema }),
     createdAt: v.number(),
 
-    attempts: countSchema,
+    attempts: nonNegativeIntegerSchema,
     lastFailedAt: v.nullable(v.number()),
     failure: v.nullable(v.object({ reason: v.string(), details: v.looseObject({}) })),
 
