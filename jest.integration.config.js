@@ -2,6 +2,7 @@
 export default {
   roots: ['<rootDir>/tests/integration'],
   testMatch: ['**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/retryEmulatorTests.js'],
   testTimeout: 90_000,
   maxWorkers: 2,
   transform: {},

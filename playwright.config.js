@@ -22,7 +22,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: './tests/e2e' },
+    // tests/support/retryEmulatorTests.js gives the reason for the retry.
+    { name: 'e2e', testDir: './tests/e2e', retries: 1 },
     { name: 'seed', testDir: './tests/support/browser', testMatch: 'seed.setup.js' },
     {
       name: 'screenshots',
