@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import * as Haptics from 'expo-haptics'
 import { buildEventDocument, EVENT_ID } from '../../../tests/support/native/documents.js'
 import { pressControl } from '../../../tests/support/native/renderApp.js'
@@ -35,4 +35,13 @@ test('opens Unsent changes from the snackbar of a refused action', async () => {
   await pressControl('Review')
 
   expect(screen.getByRole('header', { name: 'Unsent changes' })).toBeOnTheScreen()
+})
+
+test('dismisses the snackbar of a refused action when its text is tapped', async () => {
+  const { refuseRequest } = await queueCompletion()
+  await refuseRequest('photo_required')
+
+  fireEvent.press(screen.getByText(/^Not sent: your change/))
+
+  expect(screen.queryByText(/^Not sent: your change/)).not.toBeOnTheScreen()
 })

@@ -1,6 +1,6 @@
-// A short message with at most one action.
+// A short message with at most one action. One without an action lets touches through; a tap dismisses the others.
 import { useEffect } from 'react'
-import { Animated, StyleSheet } from 'react-native'
+import { Animated, Pressable, StyleSheet } from 'react-native'
 import { radii, spacing } from '../constants/theme.js'
 import { useAnnouncement } from '../hooks/useAnnouncement.js'
 import { useEntranceAnimation } from '../hooks/useEntranceAnimation.js'
@@ -31,9 +31,11 @@ export default function Snackbar({ message, actionLabel, onAction, onDismiss }) 
     <Animated.View
       style={[styles.snackbar, !actionLabel && styles.passive, { opacity: progress, transform: [{ translateY }] }]}
     >
-      <AppText variant="captionStrong" color="onInverse" accessibilityRole="alert" style={styles.message}>
-        {message}
-      </AppText>
+      <Pressable accessible={false} onPress={onDismiss} style={styles.message}>
+        <AppText variant="captionStrong" color="onInverse" accessibilityRole="alert">
+          {message}
+        </AppText>
+      </Pressable>
       {actionLabel && (
         <PressableScale accessibilityLabel={actionLabel} onPress={runAction} style={styles.action}>
           <AppText variant="button" color="inverseAccent">
