@@ -6,8 +6,8 @@ import { getInitials } from '../utils/text.js'
 import AppText from './AppText.jsx'
 
 function getAvatarColor(userId) {
-  const codePointSum = Array.from(userId).reduce((sum, character) => sum + character.codePointAt(0), 0)
-  return brandColors.avatars[codePointSum % brandColors.avatars.length]
+  const hash = Array.from(userId).reduce((value, character) => (value * 31 + character.codePointAt(0)) % 65_521, 0)
+  return brandColors.avatars[hash % brandColors.avatars.length]
 }
 
 /** `member` is `{ userId, displayName, avatarUrl }`. */
