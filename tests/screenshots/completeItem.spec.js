@@ -78,7 +78,12 @@ test('Complete Item when the camera does not start', async ({ openDevice }) => {
   const { page } = await openCompleteItem(openDevice)
   await page.getByRole('button', { name: 'Close' }).click()
   await page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('In use', 'NotReadableError'))
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices)
+    // The permission request passes `video: true`; the viewfinder passes an object.
+    navigator.mediaDevices.getUserMedia = (constraints) =>
+      constraints.video === true
+        ? getUserMedia(constraints)
+        : Promise.reject(new DOMException('In use', 'NotReadableError'))
   })
 
   await page.getByRole('button', { name: 'Mark complete' }).click()

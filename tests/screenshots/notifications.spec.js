@@ -13,6 +13,7 @@ test('Notifications with unread entries, offline and not saved', async ({ openDe
   await page.context().setOffline(true)
   await captureScreenshots(page, 'notifications-offline')
 
+  await page.context().setOffline(false)
   await restartWithoutSavedData(page, 'notifications')
   await page.getByRole('button', { name: /^Notifications/ }).click()
   await captureScreenshots(page, 'notifications-loading')

@@ -10,7 +10,8 @@ test('push banner', async ({ openDevice }) => {
   await waitForPushRegistration(user)
 
   await createTestEvent({ name: 'Riverside Expo', members: [{ user, role: 'team' }] })
-  await page.getByRole('button', { name: /^Push:/ }).hover()
+  // The emulator runs one trigger at a time, and other tests write hundreds of documents meanwhile.
+  await page.getByRole('button', { name: /^Push:/ }).hover({ timeout: 60_000 })
 
   await captureScreenshots(page, 'preview-push-banner')
 })

@@ -6,14 +6,11 @@ export async function openCard(page, title) {
   await page.getByRole('button', { name: `${title},` }).click()
 }
 
-/** Takes a photo in the open camera. Chromium's fake camera reports ready before its first frame, so this retries. */
+/** Takes a photo in the open camera. Chromium's fake camera reports ready before its first frame. */
 export async function takePhoto(page) {
-  const shutter = page.getByRole('button', { name: 'Take photo' })
-  await shutter.click()
-
-  const preview = page.getByRole('img', { name: 'Completion photo' })
-  await expect(preview.or(page.getByText('The photo was not taken'))).toBeVisible()
-  if (!(await preview.isVisible())) await takePhoto(page)
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0.2)
+  await page.getByRole('button', { name: 'Take photo' }).click()
+  await expect(page.getByRole('img', { name: 'Completion photo' })).toBeVisible()
 }
 
 /** Starts on Item Detail and ends there. */
