@@ -82,7 +82,8 @@ export async function openPhone(user, { device = createMemoryDevice(), modifySer
       openItem = item
       closeItem = phone.getSession().openItem(item.eventId, item.id)
       closePreviousItem?.()
-      await waitUntil(() => assertItemLoaded(item))
+      // The emulator occasionally breaks a stream silently, and the client replaces it after 35 s.
+      await waitUntil(() => assertItemLoaded(item), { timeoutMs: 60_000 })
     },
     closeItem: () => closeItem(),
 

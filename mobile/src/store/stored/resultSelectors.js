@@ -25,3 +25,7 @@ export function selectConnection(state, name, id) {
   if (!selectIsOnline(state)) return 'offline'
   return CONNECTION_BY_READ_STATUS[selectReadStatus(state, name, id)] ?? 'connecting'
 }
+
+export function selectHasOfflineRead(state) {
+  return Object.values(state.readStatuses).some((statusesById) => Object.values(statusesById).includes('offline'))
+}

@@ -1,9 +1,10 @@
 // Decides when to replace the database connection and when failed reads try again.
-import { selectAccountConnection, selectIsOnline } from '../../store/storedSelectors.js'
+import { selectHasOfflineRead, selectIsOnline } from '../../store/storedSelectors.js'
 import { reportUnexpectedError } from './readMonitor.js'
 import { combineStops, runWhile, watchStore } from './watchStore.js'
 
-const RECONNECT_INTERVAL_MS = 30_000
+const FIRST_RECONNECT_DELAY_MS = 30_000
+const MAX_RECONNECT_DELAY_MS = 120_000
 // A reconnect bills every open query again, so a short visit to the camera or a picker keeps the connection.
 const MAX_BACKGROUND_MS = 60_000
 
@@ -18,7 +19,7 @@ async function reconnect(context) {
 
 /** Restarts every failed read now, on a new connection unless the current one works. */
 export async function retryReads(context) {
-  if (selectAccountConnection(context.store.getState()) === 'offline') await reconnect(context)
+  if (selectHasOfflineRead(context.store.getState())) await reconnect(context)
   else context.emitter.emit('retry')
 }
 
@@ -46,12 +47,22 @@ function reconnectOnForeground(context) {
   })
 }
 
-/** The phone reports a network but the server does not answer, as behind a captive portal. */
+/**
+ * The phone reports a network but the server does not answer, as behind a captive portal. Any one silent read counts,
+ * because on a half-open connection the earlier reads still appear live. The delay grows so that a slow read can finish.
+ */
 function reconnectWhileUnreachable(context) {
-  const selectIsUnreachable = (state) => selectIsOnline(state) && selectAccountConnection(state) === 'offline'
+  const selectIsUnreachable = (state) => selectIsOnline(state) && selectHasOfflineRead(state)
   return runWhile(context.store, selectIsUnreachable, () => {
-    const timer = setInterval(() => replaceConnection(context), RECONNECT_INTERVAL_MS)
-    return () => clearInterval(timer)
+    let timer
+    function scheduleReplacement(delayMs) {
+      timer = setTimeout(() => {
+        scheduleReplacement(Math.min(2 * delayMs, MAX_RECONNECT_DELAY_MS))
+        replaceConnection(context)
+      }, delayMs)
+    }
+    scheduleReplacement(FIRST_RECONNECT_DELAY_MS)
+    return () => clearTimeout(timer)
   })
 }
 
