@@ -92,6 +92,24 @@ test('Undo reverts the user’s own move, and never a teammate’s later one', a
   expect(await readItem(item)).toMatchObject({ status: 'blocked' })
 })
 
+test('a rider on the vendor’s own item is prefetched and opens offline', async ({ openDevice }) => {
+  const { event, producer, vendor } = await createEventWithCrew()
+  const item = await createTestItem(event, { assigneeIds: [vendor.id] })
+  const rider = { name: 'Rider.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7 rider') }
+  const producerPage = await openDevice(producer)
+  await openItem(producerPage, item, 'Files')
+  await attachFile(producerPage, 'Document', rider)
+  await expect.poll(async () => (await firestore.collection(`items/${item.id}/files`).get()).size).toBe(1)
+  const page = await openDevice(vendor)
+  await openItem(page, item, 'Files')
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible()
+
+  await page.context().setOffline(true)
+  const [download] = await Promise.all([page.waitForEvent('download'), page.getByText(rider.name).click()])
+
+  expect(await readFile(await download.path())).toEqual(rider.buffer)
+})
+
 test('a document and a picture uploaded on one phone open on another', async ({ openDevice }) => {
   const { event, producer, vendor } = await createEventWithCrew()
   const item = await createTestItem(event, { assigneeIds: [vendor.id] })

@@ -12,8 +12,9 @@ function isBackendReachable() {
 }
 
 async function getState() {
-  const isReachableWhileOffline = !navigator.onLine && (await isBackendReachable())
-  return { isOnline: navigator.onLine || isReachableWhileOffline, isWifi: false }
+  const isOnline = navigator.onLine || (await isBackendReachable())
+  // The local backend costs no mobile data, so it counts as Wi-Fi and files are prefetched.
+  return { isOnline, isWifi: isOnline }
 }
 
 export const browserNetwork = {
