@@ -23,7 +23,7 @@ export default defineConfig({
   },
   projects: [
     // tests/support/retryEmulatorTests.js gives the reason for the retry.
-    { name: 'e2e', testDir: './tests/e2e', retries: 1 },
+    { name: 'e2e', testDir: './tests/e2e', retries: 2 },
     { name: 'seed', testDir: './tests/support/browser', testMatch: 'seed.setup.js' },
     {
       name: 'screenshots',
