@@ -48,8 +48,11 @@ describe.each(['online', 'offline'])('while the phone is %s', (networkState) => 
     await waitUntil(async () => expect(await readStoredText(phone.device)).toContain('Private entry'))
     const fileUri = await phone.client.getSession().downloads.getFileUri({ storageKey })
 
-    phone.setOnline(networkState === 'online')
+    // Offline, traffic stops before the change and the sockets close after it, because the emulator fails a write that
+    // coincides with a closing stream.
+    phone.setHanging(networkState === 'offline')
     await applyChange({ event, user, item })
+    phone.setOnline(networkState === 'online')
     phone.setOnline(true)
 
     await waitUntil(async () => {
